@@ -1,0 +1,3 @@
+export * from '../wording/accounts';
+export * from './models';
+export * from './payloads';

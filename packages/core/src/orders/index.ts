@@ -1,0 +1,4 @@
+export * from './events';
+export * from './models';
+export * from './payloads';
+export * from './steps';

@@ -1,0 +1,33 @@
+import type { LatLng } from '../basics/geo';
+
+export const PLACE_KINDS = [
+  'town',
+  'district',
+  'street',
+  'mall',
+  'station',
+  'airport',
+  'hospital',
+  'school',
+  'church',
+  'market',
+  'food',
+  'hotel',
+  'shop',
+  'landmark',
+] as const;
+export type PlaceKind = (typeof PLACE_KINDS)[number];
+
+export interface Place extends LatLng {
+  name: string;
+  area: string;
+  kind: PlaceKind;
+  /** Too vague or too uncertain to price: the customer confirms a pin there first. */
+  needsPin: boolean;
+}
+
+export interface PlaceResults {
+  items: Place[];
+  /** The part of the query that is for the driver, such as "Blk 5 Lot 12" or "tapat ng". */
+  note?: string;
+}
