@@ -1,1 +1,6 @@
+export * from '../wording/food';
+export * from './hours';
+export * from './limits';
 export * from './models';
+export * from './payloads';
+export * from './time-of-day';
