@@ -56,3 +56,19 @@ export interface City {
   version: number;
   updatedAt: string;
 }
+
+/** One saved version of a fare table or a city, beside the version that it replaced. */
+export interface Change<T> {
+  version: number;
+  at: string;
+  /** Null for what the server starts with. */
+  by: { id: string; name: string; email: string } | null;
+  before: T | null;
+  after: T;
+}
+
+/** A city as its history shows it. Two outlines are the same when their digests are. */
+export interface CitySummary extends Pick<City, 'name' | 'timeZone' | 'speeds'> {
+  areaM2: number;
+  outlineDigest: string;
+}
