@@ -1,1 +1,5 @@
+export * from '../wording/routing';
+export * from './basemap';
 export * from './models';
+export * from './payloads';
+export * from './rush-hours';
