@@ -1,0 +1,3 @@
+export function LiveConnection(): null {
+  return null;
+}

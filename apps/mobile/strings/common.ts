@@ -1,0 +1,32 @@
+export const COMMON = {
+  appName: 'Food Ride Parcel',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  retry: 'Retry',
+  loading: 'Loading…',
+  loadFailed: 'This did not load',
+  showMore: 'Show more',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  fewer: (what: string) => `Remove one ${what}`,
+  more: (what: string) => `Add one ${what}`,
+  offlineBanner: 'You are offline. Reconnecting…',
+  offline: 'We could not reach the server. Check your connection and try again.',
+  timeout: 'The server took too long to answer. Check your connection and try again.',
+  unexpected: 'Something went wrong. Try again.',
+  notFoundTitle: 'There is no such page',
+  goHome: 'Go to the start',
+} as const;
+
+export const TABS = {
+  home: 'Home',
+  history: 'History',
+  account: 'Account',
+  jobs: 'Jobs',
+  earnings: 'Earnings',
+  orders: 'Orders',
+  menu: 'Menu',
+  store: 'Store',
+} as const;
