@@ -16,6 +16,9 @@ export const COMMON = {
   offline: 'We could not reach the server. Check your connection and try again.',
   timeout: 'The server took too long to answer. Check your connection and try again.',
   unexpected: 'Something went wrong. Try again.',
+  discardTitle: 'Discard what you typed?',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
   notFoundTitle: 'There is no such page',
   goHome: 'Go to the start',
 } as const;
