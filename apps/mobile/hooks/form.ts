@@ -1,4 +1,5 @@
 import { readPayload, type FieldErrors, type PayloadClass, type Reading } from '@frp/core';
+import { useRef } from 'react';
 import { get, set, useForm } from 'react-hook-form';
 import type { DefaultValues, FieldValues, Path, Resolver, UseFormReturn } from 'react-hook-form';
 import { failureMessage, isFailure } from '@/services/api';
@@ -64,8 +65,12 @@ export function useSubmitForm<Values extends FieldValues, Payload>(
   const handle = form.handleSubmit((payload) =>
     send(payload).catch((error: unknown) => showFailure(form, error)),
   );
+  // `busy` turns true only at the next render, which a quick second tap can beat.
+  const sending = useRef(false);
   const submit = (): void => {
-    if (!busy) void handle();
+    if (sending.current) return;
+    sending.current = true;
+    void handle().finally(() => (sending.current = false));
   };
   return { ...form, submit, busy, problem: errors.root?.message };
 }
