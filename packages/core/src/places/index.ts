@@ -1,1 +1,3 @@
+export * from '../wording/places';
 export * from './models';
+export * from './payloads';

@@ -1,4 +1,4 @@
-import type { LatLng } from '../basics/geo';
+import type { LatLng, Point } from '../basics/geo';
 
 export const PLACE_KINDS = [
   'town',
@@ -30,4 +30,10 @@ export interface PlaceResults {
   items: Place[];
   /** The part of the query that is for the driver, such as "Blk 5 Lot 12" or "tapat ng". */
   note?: string;
+}
+
+/** A position, unmoved, with words for it. */
+export interface LabelledPoint extends Point {
+  /** Whether it is inside a city that the service covers. */
+  served: boolean;
 }
