@@ -68,7 +68,9 @@ export function settle(province: Province): Settled {
     // Without a row of its own, a town stands at the middle one of its villages.
     const at = row ?? around;
     if (!at) return [];
-    rows.filter((twin) => straightLineM(twin, at) < SAME_PLACE_M).forEach((twin) => taken.add(twin));
+    rows
+      .filter((twin) => straightLineM(twin, at) < SAME_PLACE_M)
+      .forEach((twin) => taken.add(twin));
     const name = spokenName(town.name);
     const standsAlone = provinceName === CAPITAL_REGION.name || name.endsWith(' City');
     const label = standsAlone ? name : `${name}, ${provinceName}`;
@@ -113,7 +115,9 @@ export function provinceEntries(provinces: readonly Settled[]): Entry[] {
     const at = middle(towns);
     if (!at || name === CAPITAL_REGION.name) return [];
     const { lat, lng } = at;
-    return [{ name, area: 'Province', kind: 'town', lat, lng, needsPin: true, fame: FAME.citywide }];
+    return [
+      { name, area: 'Province', kind: 'town', lat, lng, needsPin: true, fame: FAME.citywide },
+    ];
   });
 }
 

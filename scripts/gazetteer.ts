@@ -13,7 +13,9 @@ const entries = [
   ...settled.flatMap((province) => province.villages),
   ...airportEntries(airports(), towns),
 ];
-const barangays = Object.fromEntries(towns.map(({ label, barangays }) => [label, [...barangays.keys()]]));
+const barangays = Object.fromEntries(
+  towns.map(({ label, barangays }) => [label, [...barangays.keys()]]),
+);
 
 mkdirSync(dirname(GAZETTEER_FILE), { recursive: true });
 writeFileSync(GAZETTEER_FILE, JSON.stringify(entries));

@@ -14,9 +14,9 @@ const DISTRICTS_TRIED = 4;
 export class Areas {
   // In a dense city the nearest centre is often the next town's, so those towns have outlines.
   // With its box set, turf dismisses a far outline without walking it.
-  private readonly outlines = readJson<{ town: string; outline: Outline }[]>(TOWN_OUTLINES_FILE).map(
-    ({ town, outline }) => ({ town, outline: { ...outline, bbox: bbox(outline) } }),
-  );
+  private readonly outlines = readJson<{ town: string; outline: Outline }[]>(
+    TOWN_OUTLINES_FILE,
+  ).map(({ town, outline }) => ({ town, outline: { ...outline, bbox: bbox(outline) } }));
   private readonly districts: PointIndex<Entry>;
   private readonly anchors: PointIndex<Entry>;
 

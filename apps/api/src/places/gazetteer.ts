@@ -66,7 +66,8 @@ export class Gazetteer {
     );
     // A junction on a town's border is met once from each side.
     return found.filter(
-      (place, at) => found.findIndex((other) => straightLineM(place, other) < SAME_JUNCTION_M) === at,
+      (place, at) =>
+        found.findIndex((other) => straightLineM(place, other) < SAME_JUNCTION_M) === at,
     );
   }
 

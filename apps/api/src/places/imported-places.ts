@@ -3,7 +3,13 @@ import { Areas } from './areas';
 import { bundledEntries } from './bundled';
 import { isSpot } from './entry';
 import { writeImported } from './import-files';
-import { feature, settlementEntries, spotEntry, withoutDuplicates, type Feature } from './osm/spots';
+import {
+  feature,
+  settlementEntries,
+  spotEntry,
+  withoutDuplicates,
+  type Feature,
+} from './osm/spots';
 import { assembleStreets, streetWay, type StreetWay } from './osm/streets';
 import { describe, namesIn, ruleFor, type Tags } from './osm/tags';
 import { StreetMap } from './street-map';

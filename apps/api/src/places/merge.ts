@@ -3,7 +3,11 @@ import { isSpot, namesOf, type Entry } from './entry';
 import { nameKey } from './text/fold';
 
 /** How far apart two records of one place may lie. */
-const REACH_M: Partial<Record<PlaceKind, number>> = { town: 25_000, street: 12_000, district: 3_000 };
+const REACH_M: Partial<Record<PlaceKind, number>> = {
+  town: 25_000,
+  street: 12_000,
+  district: 3_000,
+};
 const SURE_SPOT_M = 400;
 const UNSURE_SPOT_M = 3_000;
 
@@ -12,7 +16,8 @@ const isLoose = ({ kind }: Entry): boolean => kind === 'landmark' || kind === 's
 
 function isSamePlace(known: Entry, other: Entry): boolean {
   const alike =
-    known.kind === other.kind || (isSpot(known) && isSpot(other) && (isLoose(known) || isLoose(other)));
+    known.kind === other.kind ||
+    (isSpot(known) && isSpot(other) && (isLoose(known) || isLoose(other)));
   const reach = REACH_M[known.kind] ?? (known.provisional ? UNSURE_SPOT_M : SURE_SPOT_M);
   return alike && straightLineM(known, other) <= reach;
 }
@@ -39,7 +44,9 @@ export function mergeEntries(
     return !twin;
   });
   const merged = known.flatMap((entry) => {
-    const same = twins.get(entry)?.sort((a, b) => straightLineM(entry, a) - straightLineM(entry, b));
+    const same = twins
+      .get(entry)
+      ?.sort((a, b) => straightLineM(entry, a) - straightLineM(entry, b));
     if (!same) return [entry];
     return (entry.kind === 'street' ? same : same.slice(0, 1)).map((twin) => combine(entry, twin));
   });

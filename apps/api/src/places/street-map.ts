@@ -22,7 +22,8 @@ export class StreetMap {
     this.streetOfPoint = new Uint32Array(count);
     this.streets.forEach(({ points }, street) => this.streetOfPoint.fill(street, ...points!));
     this.tree = new KDBush(count, 64, Float32Array);
-    for (let id = 0; id < count; id++) this.tree.add(coordinates[2 * id]!, coordinates[2 * id + 1]!);
+    for (let id = 0; id < count; id++)
+      this.tree.add(coordinates[2 * id]!, coordinates[2 * id + 1]!);
     this.tree.finish();
   }
 

@@ -58,7 +58,11 @@ export function withoutDuplicates(features: readonly Feature[]): Feature[] {
 }
 
 /** Towns and districts, each under the town that the official list of barangays gives it. */
-export function settlementEntries(features: Feature[], bundled: readonly Entry[], areas: Areas): Entry[] {
+export function settlementEntries(
+  features: Feature[],
+  bundled: readonly Entry[],
+  areas: Areas,
+): Entry[] {
   const barangays = readJson<Record<string, string[]>>(BARANGAYS_FILE);
   const towns = new PointIndex(bundled.filter(({ kind, town }) => kind === 'town' && town));
   return features.map(({ spanM, street, ...known }): Entry => {
@@ -72,7 +76,11 @@ export function settlementEntries(features: Feature[], bundled: readonly Entry[]
   });
 }
 
-export function spotEntry({ spanM, street, ...known }: Feature, areas: Areas, streets: StreetMap): Entry {
+export function spotEntry(
+  { spanM, street, ...known }: Feature,
+  areas: Areas,
+  streets: StreetMap,
+): Entry {
   return {
     ...known,
     area: addressOf(street ?? streets.nearest(known, ON_STREET_M)?.name, areas.areaAt(known)),

@@ -35,7 +35,9 @@ const pointsOf = ({ coordinates }: StreetWay): LatLng[] =>
   Array.from({ length: coordinates.length / 2 }, (_, id) => pointAt(coordinates, id));
 
 const CELLS_PER_ROW = 1_000_000;
-const AROUND = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * CELLS_PER_ROW + column));
+const AROUND = [-1, 0, 1].flatMap((row) =>
+  [-1, 0, 1].map((column) => row * CELLS_PER_ROW + column),
+);
 
 const cellOf = ({ lat, lng }: LatLng): number =>
   Math.floor(lat / CELL_DEGREES) * CELLS_PER_ROW + Math.floor(lng / CELL_DEGREES);

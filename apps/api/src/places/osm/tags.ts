@@ -12,7 +12,11 @@ const ANY = '*';
 /** A tag, its values, and what they make a place. The first line that fits wins. */
 const RULES: readonly (readonly [key: string, values: string, kind: PlaceKind, fame?: number])[] = [
   ['highway', 'motorway trunk primary', 'street', FAME.local],
-  ['highway', 'secondary tertiary unclassified residential living_street service pedestrian', 'street'],
+  [
+    'highway',
+    'secondary tertiary unclassified residential living_street service pedestrian',
+    'street',
+  ],
   ['place', 'city', 'town', FAME.national],
   ['place', 'town municipality', 'town', FAME.local],
   ['place', 'suburb borough quarter village neighbourhood hamlet', 'district'],
@@ -82,7 +86,9 @@ export function describe(tags: Tags): Named | undefined {
 
 /** One description of a place that the map draws more than once. The best-known one leads. */
 export function mergeNamed(all: readonly Named[]): Named {
-  const { name, kind, fame, chain } = all.reduce((best, next) => (next.fame > best.fame ? next : best));
+  const { name, kind, fame, chain } = all.reduce((best, next) =>
+    next.fame > best.fame ? next : best,
+  );
   const aliases = new Set(all.flatMap((named) => named.aliases ?? []));
   aliases.delete(name);
   return { name, kind, fame, chain, aliases: aliases.size > 0 ? [...aliases] : undefined };

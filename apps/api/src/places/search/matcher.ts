@@ -36,7 +36,8 @@ const TERM_BITS = (1 << MAX_TERMS) - 1;
 const SLIP_MIN_LETTERS = 4;
 const KM_PER_DEGREE = 111.2;
 
-const termsIn = (marks: number): number => (marks | (marks >> PREFIX) | (marks >> SLIP)) & TERM_BITS;
+const termsIn = (marks: number): number =>
+  (marks | (marks >> PREFIX) | (marks >> SLIP)) & TERM_BITS;
 
 function countBits(bits: number): number {
   let count = 0;
@@ -77,7 +78,10 @@ export class Matcher {
       last: bitsWhere(terms, ({ last }) => last),
     };
     const sources = countBits(wanted.must) > 1 ? [rowsByName, rowsByContext] : [rowsByName];
-    const words = rarest(matched.filter((_, at) => terms[at]?.need === 'must'), sources);
+    const words = rarest(
+      matched.filter((_, at) => terms[at]?.need === 'must'),
+      sources,
+    );
     const lngScale = Math.cos(((near?.lat ?? 0) * Math.PI) / 180);
 
     const best: Hit[] = [];
@@ -115,7 +119,11 @@ export class Matcher {
     const unknown = last && exact.length + begun.length === 0 && typed.length > SLIP_MIN_LETTERS;
     const slipped = unknown ? slips.flatMap((slip) => vocabulary.startingWith(slip)) : idsOf(slips);
     const marked: number[] = [];
-    const groups = [[exact, 0], [begun, PREFIX], [slipped, SLIP]] as const;
+    const groups = [
+      [exact, 0],
+      [begun, PREFIX],
+      [slipped, SLIP],
+    ] as const;
     for (const [ids, shift] of groups) {
       for (const id of ids) {
         if (termsIn(this.marks[id]!) & (1 << position)) continue;
@@ -176,7 +184,8 @@ export class Matcher {
 
 /** Of each term's words, those that the fewest rows hold. */
 function rarest(wordsByTerm: number[][], sources: PackedLists[]): number[] {
-  const rowsOf = (word: number): number => sources.reduce((sum, rows) => sum + rows.sizeOf(word), 0);
+  const rowsOf = (word: number): number =>
+    sources.reduce((sum, rows) => sum + rows.sizeOf(word), 0);
   const sizes = wordsByTerm.map((words) => words.reduce((sum, word) => sum + rowsOf(word), 0));
   return wordsByTerm[sizes.indexOf(Math.min(...sizes))] ?? [];
 }

@@ -25,7 +25,9 @@ function nicknamesOf(entries: readonly Entry[]): Map<string, string[]> {
   const areas = entries.filter(
     ({ kind, fame, aliases }) => (kind === 'town' || kind === 'district') && fame > 1 && aliases,
   );
-  return new Map(areas.map(({ name, aliases = [] }) => [name, aliases.filter((a) => !a.includes(' '))]));
+  return new Map(
+    areas.map(({ name, aliases = [] }) => [name, aliases.filter((a) => !a.includes(' '))]),
+  );
 }
 
 /** Every name of every place as a row of word numbers, with the words of its surroundings. */
@@ -45,7 +47,9 @@ export class NameIndex {
   constructor(readonly entries: readonly Entry[]) {
     const nicknames = nicknamesOf(entries);
     const wordsOf = remembering(fold);
-    const areaWordsOf = remembering((part) => [part, ...(nicknames.get(part) ?? [])].flatMap(wordsOf));
+    const areaWordsOf = remembering((part) =>
+      [part, ...(nicknames.get(part) ?? [])].flatMap(wordsOf),
+    );
     const names: string[][] = [];
     const contexts: string[][] = [];
     const owners: number[] = [];

@@ -33,7 +33,12 @@ export class NameSearch {
   private respacings(terms: readonly Term[]): Term[][] {
     const { vocabulary } = this.index;
     const has = (word: string): boolean => vocabulary.idOf(word) !== undefined;
-    const spelled = (typed: string, last: boolean): Term => ({ meanings: [typed], typed, last, need: 'must' });
+    const spelled = (typed: string, last: boolean): Term => ({
+      meanings: [typed],
+      typed,
+      last,
+      need: 'must',
+    });
     return terms.flatMap(({ typed, last }, at) => {
       const readings: Term[][] = [];
       const next = terms[at + 1];
@@ -56,7 +61,11 @@ export class NameSearch {
   private namesakesByNearness(hits: Hit[], near: LatLng): Entry[] {
     const keyOf = ({ row, entry }: Hit): string =>
       `${entry.kind === 'town' ? 'district' : entry.kind} ${this.index.names.get(row).join()}`;
-    const keyed = hits.map((hit) => ({ ...hit, key: keyOf(hit), metres: straightLineM(near, hit.entry) }));
+    const keyed = hits.map((hit) => ({
+      ...hit,
+      key: keyOf(hit),
+      metres: straightLineM(near, hit.entry),
+    }));
     const waiting = keyed.toSorted((a, b) => a.metres - b.metres);
     return keyed.map(({ key }) => {
       const next = waiting.findIndex((hit) => hit.key === key);

@@ -10,7 +10,9 @@ export class PackedLists {
     const starts = new Uint32Array(lists.length + 1);
     lists.forEach((list, n) => (starts[n + 1] = starts[n]! + list.length));
     const values = new Uint32Array(starts[lists.length]!);
-    lists.forEach((list, n) => list.forEach((item, at) => (values[starts[n]! + at] = valueOf(item))));
+    lists.forEach((list, n) =>
+      list.forEach((item, at) => (values[starts[n]! + at] = valueOf(item))),
+    );
     return new PackedLists(starts, values);
   }
 

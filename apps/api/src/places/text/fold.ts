@@ -33,8 +33,7 @@ function likelierMeaning(word: string, at: number, all: readonly string[]): stri
   const meanings = TWO_MEANINGS.get(word);
   if (!meanings) return word;
   const follows =
-    at > 0 &&
-    (at === all.length - 1 || word === 'st' || RAIL_LINES.has(all[at - 1] ?? ''));
+    at > 0 && (at === all.length - 1 || word === 'st' || RAIL_LINES.has(all[at - 1] ?? ''));
   return meanings[follows ? 1 : 0];
 }
 

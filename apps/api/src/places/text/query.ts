@@ -70,7 +70,8 @@ export function parseQuery(typed: string): Query {
 }
 
 /** The end of a pasted address, which narrows nothing. */
-const ADDRESS_TAIL = /(?<=\S)(?: (?:\d{4}|metro manila|kalakhang maynila|ncr|mm|philippines|ph|po))+$/;
+const ADDRESS_TAIL =
+  /(?<=\S)(?: (?:\d{4}|metro manila|kalakhang maynila|ncr|mm|philippines|ph|po))+$/;
 
 function needOf(meanings: readonly string[]): Term['need'] {
   if (meanings.some((word) => OPTIONAL_WORDS.has(word))) return 'may';
@@ -88,7 +89,12 @@ export function termsOf(place: string): Term[] {
     const meanings = both ? (leads ? [both[0]] : both) : [word];
     // "Gen" is General, and also on the way to Gensan.
     const abbreviated = last && standardWords([ending]).join(' ') === word;
-    return { meanings, typed: abbreviated ? ending : word, last, need: leads && both ? 'must' : needOf(meanings) };
+    return {
+      meanings,
+      typed: abbreviated ? ending : word,
+      last,
+      need: leads && both ? 'must' : needOf(meanings),
+    };
   });
   return terms.some(({ need }) => need === 'must')
     ? terms
