@@ -1,6 +1,7 @@
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { socket } from '@/services/socket';
+import { rememberMessage } from './chat';
 import { refetchOrders, rememberOrder, rememberPosition } from './orders';
 import { useSocketEvent } from './socket';
 
@@ -9,6 +10,7 @@ export function useConnection(): void {
   const client = useQueryClient();
   useSocketEvent('order.status', (order) => rememberOrder(client, order));
   useSocketEvent('driver.location', (position) => rememberPosition(client, position));
+  useSocketEvent('message.new', (message) => rememberMessage(client, message));
   useSocketEvent('connected', () => refetchOrders(client));
 
   useEffect(() => {

@@ -34,5 +34,4 @@ export const ORDER_WORDS = {
   to: (place: string) => `To ${place}`,
   pickup: 'Pickup',
   dropoff: 'Drop-off',
-  loading: 'Loading your order',
 } as const;

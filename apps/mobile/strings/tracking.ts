@@ -1,4 +1,4 @@
-import { formatMoney, type Order, type OrderStatus, type PaymentStatus } from '@frp/core';
+import type { Order, OrderStatus, VehicleType } from '@frp/core';
 
 const SENTENCES: Record<OrderStatus, string> = {
   searching: 'We are offering your booking to the nearest drivers.',
@@ -33,16 +33,20 @@ export const TRACKING_WORDS = {
   timeline: 'Progress',
   step: (label: string, time: string | undefined) => `${label}, ${time ?? 'not yet'}`,
   lastPosition: (time: string) => `Last known position at ${time}`,
-  call: 'Call',
-  callName: (name: string) => `Call ${name}`,
+  call: (name: string) => `Call ${name}`,
   cannotCall: (mobile: string) => `This device cannot place calls. The number is ${mobile}.`,
-  chat: 'Chat',
+  chat: (name: string) => `Chat with ${name}`,
+  vehicle: (type: VehicleType, plate: string) =>
+    `${type === 'car' ? 'Car' : 'Motorbike'} · ${plate}`,
+  total: { cash: 'Total, in cash', online: 'Total, online' },
   receipt: 'View receipt',
+  details: 'Price details',
   cancel: 'Cancel order',
   cancelTitle: 'Cancel this order?',
   cancelBody: 'Cancelling now is free.',
   cancelConfirm: 'Yes, cancel',
   cancelKeep: 'Keep order',
+  tooLate: { trip: 'A driver has accepted it.', food: 'The restaurant has accepted it.' },
   cancelUnconfirmed:
     'We could not confirm the cancellation, so this order may still go ahead. Try again when you are connected.',
 } as const;

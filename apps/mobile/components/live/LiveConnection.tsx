@@ -1,3 +1,18 @@
-export function LiveConnection(): null {
-  return null;
+import { useEffect, type ReactElement } from 'react';
+import { useConnection } from '@/hooks/connection';
+import { usePushAlerts } from '@/hooks/push';
+import { useUser } from '@/hooks/session';
+import { crashReporter } from '@/services/crash';
+import { DriverDuty } from './DriverDuty';
+
+/** What runs behind every screen while someone is signed in. */
+export function LiveConnection(): ReactElement | null {
+  const { id, role } = useUser();
+  usePushAlerts();
+  useConnection();
+  useEffect(() => {
+    crashReporter.setUser(id);
+    return () => crashReporter.setUser(null);
+  }, [id]);
+  return role === 'driver' ? <DriverDuty /> : null;
 }

@@ -1,13 +1,6 @@
-import {
-  isActive,
-  isFulfilled,
-  statusesAfter,
-  type DriverStep,
-  type Order,
-  type Point,
-} from '@frp/core';
+import { isActive, isFulfilled, statusesAfter, type DriverStep, type Order } from '@frp/core';
 
-export type ProgressStep = Extract<DriverStep, 'arrived' | 'picked_up' | 'completed'>;
+type ProgressStep = Extract<DriverStep, 'arrived' | 'picked_up' | 'completed'>;
 
 export const allows = (order: Order, step: DriverStep): boolean =>
   statusesAfter(order, step) !== undefined;
@@ -21,16 +14,13 @@ export const owesCash = (order: Order): boolean =>
 export const isUnfinished = (order: Order, driverId: string): boolean =>
   order.driverId === driverId && (isActive(order.status) || owesCash(order));
 
-export function nextStep(order: Order): ProgressStep | undefined {
-  if (!isActive(order.status)) return undefined;
+export function nextStep(order: Order): ProgressStep {
   if (allows(order, 'completed')) return 'completed';
   return allows(order, 'arrived') && !order.driverArrivedAt ? 'arrived' : 'picked_up';
 }
 
 export const isCarrying = (order: Order): boolean =>
   allows(order, 'completed') || isFulfilled(order.status);
-
-export const nextStop = (order: Order): Point => (isCarrying(order) ? order.dropoff : order.pickup);
 
 function afterStep(order: Order, step: DriverStep): Order {
   // Out of signal a phone cannot hear that the kitchen has finished, so the driver's word stands.

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Notice } from '@/components/ui';
+import { useUnchangedFor } from '@/hooks/elapsed';
+import { useOnline } from '@/hooks/online';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { isStep, refusalDismissed } from '@/store/outbox';
+import { DRIVER_WORDS as WORDS, stepLabel } from '@/strings/driver';
+
+/** A step that is answered sooner than this was never worth calling queued. */
+const SLOW_MS = 1_500;
+
+/** What the server refused, and what has yet to reach it. */
+export function OutboxNotices(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { entries, refusals, job } = useAppSelector(({ outbox }) => outbox);
+  const steps = entries.filter(isStep);
+  const online = useOnline();
+  const slow = useUnchangedFor(steps[0]?.id, SLOW_MS);
+  return (
+    <>
+      {refusals.map(({ id, step, reason }) => (
+        <Notice
+          key={id}
+          title={WORDS.refused(stepLabel(step, job?.type))}
+          message={reason}
+          action={{ label: WORDS.dismiss, onPress: () => void dispatch(refusalDismissed(id)) }}
+        />
+      ))}
+      {steps.length > 0 && (slow || !online) && (
+        <Notice
+          tone="waiting"
+          icon="cloud-upload"
+          message={WORDS.queued(steps.map(({ step }) => stepLabel(step, job?.type)))}
+        />
+      )}
+    </>
+  );
+}

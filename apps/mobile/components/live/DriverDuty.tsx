@@ -1,0 +1,43 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { JobOfferCard } from '@/components/driver/JobOfferCard';
+import { useDriver } from '@/hooks/driver';
+import { useKeptJob } from '@/hooks/job';
+import { useScreenAwake } from '@/hooks/keepAwake';
+import { useJobOffer } from '@/hooks/offer';
+import { useOutboxSender } from '@/hooks/outbox';
+import { usePositionReports } from '@/hooks/positions';
+
+function OnDuty(): null {
+  usePositionReports();
+  useScreenAwake();
+  return null;
+}
+
+/** Opens a job once: when it is won, or when the app starts with it. The driver may then leave. */
+function useOpenJob(jobId: string | undefined): void {
+  const pathname = usePathname();
+  const opened = useRef<string>(undefined);
+  useEffect(() => {
+    // The driver's routes exist only after the first redirect away from the root.
+    if (jobId === opened.current || !/^\/(driver|chat|profile)/.test(pathname)) return;
+    opened.current = jobId;
+    if (!jobId || pathname.endsWith(jobId)) return;
+    router.navigate(`/driver/job/${jobId}`);
+  }, [jobId, pathname]);
+}
+
+/** A driver's work goes on, and offers appear, whichever screen is open. */
+export function DriverDuty(): ReactElement {
+  const online = useDriver().data?.online;
+  const job = useKeptJob();
+  const offering = useJobOffer();
+  useOutboxSender();
+  useOpenJob(job?.id);
+  return (
+    <>
+      {(online || job) && <OnDuty />}
+      {offering && offering.offer.orderId !== job?.id && <JobOfferCard {...offering} />}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { FAILURE_WORDS, type OrderType } from '@frp/core';
+import type { ReactElement } from 'react';
+import { Button, toast } from '@/components/ui';
+import { TRACKING_WORDS } from '@/strings/tracking';
+
+/** Someone looking for Cancel after it has closed is told why, not left hunting for it. */
+export function LateCancel({ type }: { type: OrderType }): ReactElement {
+  const why = TRACKING_WORDS.tooLate[type === 'food' ? 'food' : 'trip'];
+  return (
+    <Button
+      compact
+      variant="plain"
+      label={TRACKING_WORDS.cancel}
+      onPress={() => toast(`${FAILURE_WORDS.cannot_cancel} ${why}`, 'danger')}
+    />
+  );
+}
