@@ -40,24 +40,25 @@ class Wire {
   onmessage: ((message: { data: string }) => void) | null = null;
   onclose: ((close: { code: number }) => void) | null = null;
 
-  constructor(private readonly far: ScriptedSocket) {
+  constructor() {
     far.connections += 1;
     far.wire = this;
     void Promise.resolve().then(() => (far.mode === 'down' ? far.drop() : this.onopen?.()));
   }
 
   send(text: string) {
-    void Promise.resolve().then(() => this.far.hear(JSON.parse(text)));
+    void Promise.resolve().then(() => far.hear(JSON.parse(text)));
   }
 
   close() {
-    if (this.far.wire === this) this.far.wire = undefined;
+    if (far.wire === this) far.wire = undefined;
   }
 }
 
-/** Makes every WebSocket that the app opens from now on lead to a new scripted end. */
-export function scriptSocket(): ScriptedSocket {
-  const far = new ScriptedSocket();
-  Object.assign(globalThis, { WebSocket: Wire.bind(null, far) });
-  return far;
+export const far = new ScriptedSocket();
+
+/** Makes every WebSocket that the app opens lead to `far`, with its script wiped. */
+export function scriptSocket() {
+  Object.assign(far, new ScriptedSocket(), { wire: undefined });
+  Object.assign(globalThis, { WebSocket: Wire });
 }

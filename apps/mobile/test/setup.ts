@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 import { http } from '@/services/http';
 import { addAccountRoutes } from './accountRoutes';
 import { resetDevice } from './device';
+import { scriptSocket } from './scriptedSocket';
 import { server } from './server';
 
 configure({ asyncUtilTimeout: 10_000 });
@@ -11,6 +12,7 @@ http.defaults.adapter = server.adapter;
 beforeEach(async () => {
   await AsyncStorage.clear();
   resetDevice();
+  scriptSocket();
   server.reset();
   addAccountRoutes();
 });
