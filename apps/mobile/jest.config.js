@@ -19,4 +19,6 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED.join('|')})/)`, '/core/dist/'],
 });
 
-module.exports = { testTimeout: 120_000, projects: [project('ios'), project('android')] };
+const builds = { displayName: 'builds', rootDir: __dirname, roots: ['plugins'], transform: {} };
+
+module.exports = { testTimeout: 120_000, projects: [project('ios'), project('android'), builds] };

@@ -24,6 +24,7 @@ export const ACCOUNT = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'Everything of yours is cleared from this device. Your account stays as it is.',
+  unsentSteps: 'Some steps of your job have not been sent yet. They are lost if you sign out now.',
 
   deletion: 'Request data deletion',
   deletionTitle: 'Delete your account and data?',

@@ -1,7 +1,8 @@
-import type { VehicleType } from '@frp/core';
+import { VEHICLE_TYPES, type VehicleType } from '@frp/core';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { ChoiceTiles, FormField, type Tile } from '@/components/ui';
+import { VEHICLE_ICONS } from '@/components/orders/icons';
+import { ChoiceTiles, FormField } from '@/components/ui';
 import { ACCOUNT } from '@/strings/account';
 
 export interface VehicleValues {
@@ -9,10 +10,11 @@ export interface VehicleValues {
   plate?: string;
 }
 
-const VEHICLES: Tile<VehicleType>[] = [
-  { value: 'motorbike', label: ACCOUNT.vehicles.motorbike, icon: 'two-wheeler' },
-  { value: 'car', label: ACCOUNT.vehicles.car, icon: 'directions-car' },
-];
+const VEHICLES = VEHICLE_TYPES.map((value) => ({
+  value,
+  label: ACCOUNT.vehicles[value],
+  icon: VEHICLE_ICONS[value],
+}));
 
 export function VehicleFields(): ReactElement {
   const { control } = useFormContext<VehicleValues>();

@@ -6,6 +6,8 @@ import { Button, ConfirmDialog, ListRow, Screen } from '@/components/ui';
 import { useRequestDeletion, useSignOut } from '@/hooks/account';
 import { useUser } from '@/hooks/session';
 import { failureMessage } from '@/services/api';
+import { useAppSelector } from '@/store';
+import { isStep } from '@/store/outbox';
 import { ACCOUNT, ADDRESSES } from '@/strings/account';
 import { TABS } from '@/strings/common';
 
@@ -13,6 +15,7 @@ export function AccountScreen(): ReactElement {
   const user = useUser();
   const signOut = useSignOut();
   const deletion = useRequestDeletion();
+  const unsentSteps = useAppSelector((state) => state.outbox.entries.some(isStep));
   const [asking, setAsking] = useState<'signOut' | 'deletion'>();
   const dismiss = (): void => {
     setAsking(undefined);
@@ -52,6 +55,7 @@ export function AccountScreen(): ReactElement {
         visible={asking === 'signOut'}
         title={ACCOUNT.signOutTitle}
         message={ACCOUNT.signOutMessage}
+        error={unsentSteps ? ACCOUNT.unsentSteps : undefined}
         confirmLabel={ACCOUNT.signOut}
         onConfirm={signOut}
         onCancel={dismiss}
