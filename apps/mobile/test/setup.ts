@@ -16,3 +16,5 @@ beforeEach(async () => {
   server.reset();
   addAccountRoutes();
 });
+
+jest.mock('@/components/map/DomMap', () => require('./WebViewMap'));

@@ -12,14 +12,16 @@ export const ROAD_CLASSES = [
 ] as const;
 export type RoadClass = (typeof ROAD_CLASSES)[number];
 
-/** A tile's layers, from the bottom up. Whatever no `land` covers is sea. */
+/** A tile's layers, from the bottom up. */
 export const BASEMAP_LAYERS = [
+  'sea',
   'land',
   'cities',
   'green',
   'grounds',
   'water',
   'rivers',
+  'grid',
   'buildings',
   'rails',
   'roads',

@@ -1,0 +1,28 @@
+/** Quieter than the app's own colours, so that pins and the route are what stands out. */
+export const mapColours = {
+  water: '#C3DDEE',
+  land: '#EDEEE9',
+  served: '#F5F4F0',
+  servedEdge: '#A9CDAB',
+  green: '#D6EAD0',
+  grounds: '#E9E8E4',
+  building: '#E7E5DF',
+  rail: '#C2C5C8',
+  street: '#FFFFFF',
+  streetEdge: '#DFDDD6',
+  avenue: '#FFF6D9',
+  avenueEdge: '#E8D9A8',
+  expressway: '#D5DCE4',
+  expresswayEdge: '#B9C3CE',
+  graticule: 'rgba(90, 100, 90, 0.07)',
+
+  halo: 'rgba(255, 255, 255, 0.9)',
+  townInk: '#3A403D',
+  districtInk: '#666C69',
+  streetInk: '#5C615E',
+  landmarkInk: '#566470',
+  travelInk: '#2F66A3',
+  careInk: '#A8464F',
+  tradeInk: '#92591A',
+  meHalo: 'rgba(25, 118, 210, 0.18)',
+} as const;
