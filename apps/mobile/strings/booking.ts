@@ -1,0 +1,82 @@
+import { formatMoney, type ParcelSize, type VehicleType } from '@frp/core';
+import { formatDistance } from './format';
+import { formatDuration } from './pricing';
+
+export const BOOKING_WORDS = {
+  priceChanged: (from: number, to: number) =>
+    `The price has changed from ${formatMoney(from)} to ${formatMoney(to)}.`,
+  priceRenewed: 'That price had run out, so we got a new one. It has not changed.',
+  offline: 'You can book once you are back online.',
+  declined: 'The online payment was declined, so nothing was booked.',
+  payCash: 'Pay cash instead',
+  onlineAgain: 'Try online again',
+  viewRide: 'View that ride',
+
+  unanswered: 'We have not heard back, so this may be booked. Trying again never books twice.',
+  neverArrived: 'Your booking did not reach us. Trying again never books twice.',
+  unansweredTitle: 'Not confirmed yet',
+  tryAgain: 'Try again',
+  edit: 'Change the booking',
+
+  retry: 'Retry',
+  searchAgain: 'Search again',
+  notOffered: 'That choice is no longer offered here. Book again from Home.',
+} as const;
+
+export const TRIP_WORDS = {
+  ends: { pickup: 'Pickup', dropoff: 'Drop-off' },
+  ask: { pickup: 'Where from?', dropoff: 'Where to?' },
+  end: (end: string, place: string) => `${end}: ${place}`,
+  change: { pickup: 'Change pickup', dropoff: 'Change drop-off' },
+  movePin: 'Move the pin',
+  swap: 'Swap pickup and drop-off',
+  searchAll: 'Search or choose on the map',
+  map: 'Map of the trip',
+  route: (metres: number, seconds: number, estimate: boolean) =>
+    `${estimate ? 'Estimate · ' : ''}${formatDistance(metres)} · ${formatDuration(seconds)}`,
+  pickupIn: (seconds: number | null) =>
+    seconds === null ? 'No drivers nearby' : `Pickup in ${formatDuration(seconds)}`,
+  notOffered: 'Not offered here',
+  note: 'Note for the driver',
+  noteHint: 'Gate, landmark, what to look for',
+  problems: {
+    too_close: 'Too close to book',
+    too_far: 'Too far to book',
+    not_served: 'Not served yet',
+    off_road: 'No road here',
+    no_route: 'No route',
+  },
+  noPrice: 'No price yet',
+  offlineTitle: 'You are offline',
+  offlineHelp: 'Your price will appear as soon as you are back online.',
+} as const;
+
+const SEATS: Record<VehicleType, string> = { motorbike: '1 seat', car: '4 seats' };
+const VEHICLES: Record<VehicleType, string> = { motorbike: 'Motorbike', car: 'Car' };
+
+export const RIDE_WORDS = {
+  title: 'Book a ride',
+  choice: 'Vehicle',
+  vehicles: VEHICLES,
+  facts: (vehicle: VehicleType, durationS: number | undefined) =>
+    durationS === undefined ? SEATS[vehicle] : `${SEATS[vehicle]} · ${formatDuration(durationS)}`,
+  book: (vehicle: VehicleType) => `Book ${VEHICLES[vehicle]}`,
+} as const;
+
+const FITS: Record<ParcelSize, string> = { document: 'An envelope', small: 'Shoebox, up to 5 kg' };
+
+export const PARCEL_WORDS = {
+  title: 'Send a parcel',
+  choice: 'Parcel size',
+  fits: FITS,
+  recentRecipients: 'Recent recipients',
+  name: 'Recipient’s name',
+  mobile: 'Recipient’s mobile',
+  description: 'What are you sending?',
+  descriptionHint: 'Contract, birthday gift, keys…',
+  barredTitle: 'What may not be sent',
+  barred:
+    'Cash, jewellery, weapons, illegal drugs, live animals, and anything flammable or leaking.',
+  senderPays: 'You pay at pickup. The recipient pays nothing.',
+  book: 'Confirm parcel',
+} as const;

@@ -1,0 +1,44 @@
+import type { LatLng } from '@frp/core';
+
+export const PLACE_WORDS = {
+  search: 'Search for a place',
+  searchHint: 'Mall, street, barangay…',
+  clear: 'Clear search',
+  searching: 'Searching…',
+  noResults: (typed: string) => `Nothing found for “${typed}”`,
+  noResultsHelp: 'Try a landmark nearby, or choose the spot on the map.',
+  searchOffline: 'Search needs a connection. Saved and recent places still work.',
+  retry: 'Retry',
+  noteFound: (note: string) => `“${note}” goes with the address, for the driver.`,
+  confirmOnMap: 'Confirm on map',
+
+  saved: 'Saved places',
+  recent: 'Recent',
+  save: (name: string) => `Save ${name}`,
+  saveTitle: 'Save this place',
+  saveName: 'Name',
+  saveNames: ['Home', 'Work', 'School'],
+  saveAction: 'Save place',
+  savedAs: (label: string) => `Saved as ${label}`,
+  cancel: 'Cancel',
+
+  current: 'Current location',
+  useCurrent: 'Use current location',
+  location: {
+    locating: 'Finding your location…',
+    slow: 'Finding you is taking a while. You can type your address instead.',
+    denied: 'Location is off for this app, so type your address instead.',
+    unavailable: 'Your phone could not find where you are. Type your address instead.',
+    outside: 'You are outside the cities we serve. Type an address in one of them.',
+  },
+
+  onMap: 'Choose on map',
+  pinMap: 'Map. Move it to put the pin on the exact spot',
+  pinHelp: 'Move the map to put the pin on the exact spot.',
+  pinLoading: 'Finding the address…',
+  pinConfirm: 'Confirm this spot',
+  pinNotServed: 'This spot is outside the cities we serve.',
+  pinUnlabelled: ({ lat, lng }: LatLng) => `Pin at ${lat.toFixed(5)} ${lng.toFixed(5)}`,
+  backToSearch: 'Back to search',
+  close: 'Close',
+} as const;
