@@ -7,16 +7,17 @@ export interface Tokens {
   refreshToken: string;
 }
 
-const KEY = 'tokens';
+export const TOKENS_KEY = 'tokens';
 
-export async function readTokens(): Promise<Tokens | undefined> {
-  const stored = await vault.read(KEY);
-  return stored === null ? undefined : (JSON.parse(stored) as Tokens);
-}
+export const parseTokens = (stored: string | null): Tokens | undefined =>
+  stored === null ? undefined : (JSON.parse(stored) as Tokens);
+
+export const readTokens = (): Promise<Tokens | undefined> =>
+  vault.read(TOKENS_KEY).then(parseTokens);
 
 export function keepTokens({ user, accessToken, refreshToken }: Session): Promise<void> {
   const tokens: Tokens = { userId: user.id, accessToken, refreshToken };
-  return vault.write(KEY, JSON.stringify(tokens));
+  return vault.write(TOKENS_KEY, JSON.stringify(tokens));
 }
 
-export const forgetTokens = (): Promise<void> => vault.erase(KEY);
+export const forgetTokens = (): Promise<void> => vault.erase(TOKENS_KEY);

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colours, radius, space, type Colour } from '@/theme';
+import { colours, radius, space, textRoom, type Colour } from '@/theme';
 import type { Choice, ChoiceProps } from './choice';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
@@ -21,6 +21,9 @@ interface ChoiceTilesProps<Value extends string> extends ChoiceProps<Value, Tile
   error?: string;
 }
 
+/** With less room than this, which large text brings about, the tiles stack. */
+const NARROWEST_ROW = 230;
+
 export function ChoiceTiles<Value extends string>({
   label,
   showLabel,
@@ -29,6 +32,7 @@ export function ChoiceTiles<Value extends string>({
   onChange,
   error,
 }: ChoiceTilesProps<Value>): ReactElement {
+  const flexBasis = textRoom(NARROWEST_ROW / options.length);
   return (
     <View style={styles.field}>
       {showLabel && <Text variant="label">{label}</Text>}
@@ -44,7 +48,12 @@ export function ChoiceTiles<Value extends string>({
               aria-label={tile['aria-label']}
               disabled={tile.disabled}
               onPress={() => onChange(tile.value)}
-              style={[styles.tile, chosen && styles.chosen, tile.disabled && styles.disabled]}
+              style={[
+                styles.tile,
+                { flexBasis },
+                chosen && styles.chosen,
+                tile.disabled && styles.disabled,
+              ]}
             >
               {tile.content?.(ink, chosen) ?? <TileFace tile={tile} chosen={chosen} />}
             </Touchable>
@@ -75,9 +84,10 @@ function TileFace({ tile, chosen }: { tile: Tile<string>; chosen: boolean }): Re
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  row: { flexDirection: 'row', gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     padding: space.md,
     borderWidth: 1,
     borderColor: colours.border,

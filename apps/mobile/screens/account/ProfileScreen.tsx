@@ -1,12 +1,12 @@
 import { formatMobile, ProfilePayload, type User } from '@frp/core';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { ContactFields } from '@/components/account/ContactFields';
+import { EditGuard } from '@/components/account/EditGuard';
 import { VehicleFields } from '@/components/account/VehicleFields';
-import { DiscardGuard, MOBILE_INPUT, Notice, Screen, SubmitButton, toast } from '@/components/ui';
+import { MOBILE_INPUT, Notice, Screen, SubmitButton } from '@/components/ui';
 import { useSaveProfile } from '@/hooks/account';
 import { payloadResolver, useSubmitForm } from '@/hooks/form';
-import { goBack } from '@/hooks/navigation';
 import { useUser } from '@/hooks/session';
 import { ACCOUNT } from '@/strings/account';
 import { COMMON } from '@/strings/common';
@@ -24,14 +24,6 @@ export function ProfileScreen(): ReactElement {
   const save = useSaveProfile();
   const form = useSubmitForm(payloadResolver(ProfilePayload), valuesOf(user), save.mutateAsync);
   const { isDirty, dirtyFields } = form.formState;
-
-  // Leaves from an effect, so that the guard has been lifted first.
-  useEffect(() => {
-    if (!save.isSuccess) return;
-    toast(ACCOUNT.profileSaved);
-    goBack();
-  }, [save.isSuccess]);
-
   return (
     <Screen title={ACCOUNT.profile} footer={<SubmitButton form={form} label={COMMON.save} />}>
       <FormProvider {...form}>
@@ -41,7 +33,7 @@ export function ProfileScreen(): ReactElement {
       {(dirtyFields.vehicleType || dirtyFields.plate) && (
         <Notice tone="waiting" message={ACCOUNT.approvalAgain} />
       )}
-      <DiscardGuard when={isDirty && !save.isSuccess} />
+      <EditGuard dirty={isDirty} saved={save.isSuccess && ACCOUNT.profileSaved} />
     </Screen>
   );
 }

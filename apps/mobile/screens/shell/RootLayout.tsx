@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
 import { persistStore } from 'redux-persist';
@@ -10,6 +10,7 @@ import { PageStack } from '@/components/shell/PageStack';
 import { SessionKeeper } from '@/components/shell/SessionKeeper';
 import { ToastHost } from '@/components/ui';
 import { useSession } from '@/hooks/session';
+import { followOtherTabs } from '@/services/otherTabs';
 import { createQueryClient } from '@/services/queryClient';
 import { createAppStore } from '@/store';
 import { colours, COLUMN } from '@/theme';
@@ -45,6 +46,7 @@ export function RootLayout(): ReactElement {
   const [store] = useState(createAppStore);
   const [persistor] = useState(() => persistStore(store));
   const [queryClient] = useState(createQueryClient);
+  useEffect(() => followOtherTabs(), []);
   return (
     <Provider store={store}>
       <QueryClientProvider client={queryClient}>
