@@ -2,6 +2,7 @@ import { formatMoney, LIMITS } from '@frp/core';
 import type { DriverStep, EarnedJob, OrderType, ParcelSize } from '@frp/core';
 import { formatDateTime, formatDistance } from './format';
 import { ORDER_TYPE_LABELS } from './orders';
+import { PAYMENT_LABELS, SIZE_LABELS } from './pricing';
 
 const STEP_LABELS: Record<DriverStep, string> = {
   arrived: 'Arrived',
@@ -66,7 +67,7 @@ export const JOB_WORDS = {
   customer: { ride: 'Passenger', parcel: 'Sender', food: 'Customer' },
   recipient: 'Recipient',
   restaurant: 'Restaurant',
-  parcel: (size: ParcelSize) => (size === 'document' ? 'Document' : 'Small parcel'),
+  parcel: (size: ParcelSize) => `Parcel: ${SIZE_LABELS[size]}`,
   dishes: 'Order',
   dish: (qty: number, name: string) => `${qty} × ${name}`,
   note: 'Note from the customer',
@@ -100,7 +101,7 @@ export const EARNINGS_WORDS = {
   jobTitle: ({ type, dropoff }: EarnedJob) =>
     dropoff.text ? `${ORDER_TYPE_LABELS[type]} to ${dropoff.text}` : ORDER_TYPE_LABELS[type],
   jobCaption: ({ completedAt, paymentMethod }: EarnedJob) =>
-    `${formatDateTime(completedAt)} · ${paymentMethod === 'cash' ? 'Cash' : 'Online'}`,
+    `${formatDateTime(completedAt)} · ${PAYMENT_LABELS[paymentMethod]}`,
   emptyTitle: 'No completed jobs yet',
   emptyBody: 'Go online and finish a job to see it here.',
 } as const;

@@ -40,7 +40,6 @@ export const TRACKING_WORDS = {
     `${type === 'car' ? 'Car' : 'Motorbike'} · ${plate}`,
   total: { cash: 'Total, in cash', online: 'Total, online' },
   receipt: 'View receipt',
-  details: 'Price details',
   cancel: 'Cancel order',
   cancelTitle: 'Cancel this order?',
   cancelBody: 'Cancelling now is free.',

@@ -115,9 +115,7 @@ export function serveOrders(...initial: Order[]) {
     },
   };
   const seenBy = ({ id }) =>
-    [...held.orders.values()].filter((order) =>
-      [order.customerId, order.driverId].includes(id),
-    );
+    [...held.orders.values()].filter((order) => [order.customerId, order.driverId].includes(id));
   const orderOf = ({ params, user }) => {
     const order = seenBy(user).find(({ id }) => id === params.id);
     if (!order) throw new Refusal('not_found');

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui';
-import { useUnchangedFor } from '@/hooks/elapsed';
+import { useSettled } from '@/hooks/useSettled';
 import { useOnline } from '@/hooks/online';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { isStep, refusalDismissed } from '@/store/outbox';
@@ -15,7 +15,7 @@ export function OutboxNotices(): ReactElement {
   const { entries, refusals, job } = useAppSelector(({ outbox }) => outbox);
   const steps = entries.filter(isStep);
   const online = useOnline();
-  const slow = useUnchangedFor(steps[0]?.id, SLOW_MS);
+  const slow = useSettled(steps[0]?.id, SLOW_MS) === steps[0]?.id;
   return (
     <>
       {refusals.map(({ id, step, reason }) => (

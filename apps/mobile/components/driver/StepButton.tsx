@@ -1,7 +1,7 @@
 import type { Order } from '@frp/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button, Text } from '@/components/ui';
-import { useUnchangedFor } from '@/hooks/elapsed';
+import { useSettled } from '@/hooks/useSettled';
 import { useQueueStep } from '@/hooks/job';
 import { useLive } from '@/hooks/socket';
 import { awaitsKitchen, nextStep } from '@/services/orders/job';
@@ -14,8 +14,7 @@ export function StepButton({ order, held }: { order: Order; held: boolean }): Re
   const queueStep = useQueueStep(order.id);
   const live = useLive();
   const step = nextStep(order);
-  const [first] = useState(step);
-  const settled = useUnchangedFor(step, DOUBLE_TAP_MS) || step === first;
+  const settled = useSettled(step, DOUBLE_TAP_MS) === step;
   const cooking = step === 'picked_up' && awaitsKitchen(order) && live;
   return (
     <>

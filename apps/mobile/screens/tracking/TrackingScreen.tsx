@@ -16,6 +16,7 @@ import { Timeline } from '@/components/tracking/Timeline';
 import { Button, Card, Text } from '@/components/ui';
 import { useOrder } from '@/hooks/orders';
 import { statusLabel } from '@/strings/orders';
+import { PRICE_WORDS } from '@/strings/pricing';
 import { statusSentence, TRACKING_WORDS as WORDS } from '@/strings/tracking';
 import { space } from '@/theme';
 
@@ -57,7 +58,9 @@ function Tracking({ order }: { order: Order }): ReactElement {
       <Timeline order={order} />
       <Stops pickup={order.pickup} dropoff={order.dropoff} />
       <AmountRow label={WORDS.total[order.paymentMethod]} centavos={order.totalCentavos} />
-      {active && <Button compact variant="tonal" label={WORDS.details} onPress={openReceipt} />}
+      {active && (
+        <Button compact variant="tonal" label={PRICE_WORDS.details} onPress={openReceipt} />
+      )}
       {active && !mayCancel && <LateCancel type={order.type} />}
       {cancelling && active && <CancelDialog orderId={id} onClose={() => setCancelling(false)} />}
     </TripPage>

@@ -37,7 +37,8 @@ describe('the newer of two copies', () => {
 
   test('a status event keeps the position, but not for another driver or an ended order', () => {
     const after = (status, driverId) =>
-      newerOrder(tracked, advanced(tracked, [status], { driver: DRIVER, driverId })).driver.location;
+      newerOrder(tracked, advanced(tracked, [status], { driver: DRIVER, driverId })).driver
+        .location;
     expect(after('arrived', 'a')).toEqual(positionAt(5));
     expect(after('driver_assigned', 'b')).toBeUndefined();
     expect(after('cancelled', 'a')).toBeUndefined();
@@ -52,12 +53,15 @@ describe('a job with steps still queued', () => {
     anOrder({ type: 'food', status: 'ready' }),
   ];
 
-  test.each(starts)('a $type that is $status can be finished with no word from the server', (job) => {
-    const taken = [];
-    while (taken.length < 3) taken.push(nextStep(withSteps(job, taken)));
-    expect(taken).toEqual(['arrived', 'picked_up', 'completed']);
-    expect(withSteps(job, taken).status).toBe(pathOf(job.type).at(-1));
-  });
+  test.each(starts)(
+    'a $type that is $status can be finished with no word from the server',
+    (job) => {
+      const taken = [];
+      while (taken.length < 3) taken.push(nextStep(withSteps(job, taken)));
+      expect(taken).toEqual(['arrived', 'picked_up', 'completed']);
+      expect(withSteps(job, taken).status).toBe(pathOf(job.type).at(-1));
+    },
+  );
 
   test('no run of steps moves a job backwards or shows it ended early', () => {
     const steps = fc.array(fc.constantFrom(...DRIVER_STEPS));
