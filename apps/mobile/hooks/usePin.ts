@@ -1,4 +1,4 @@
-import { isPosition, straightLineM, type LabelledPoint, type LatLng } from '@frp/core';
+import { straightLineM, type LabelledPoint, type LatLng } from '@frp/core';
 import { useState } from 'react';
 import { useLabelled } from './places';
 import { useSettled } from './useSettled';
@@ -13,6 +13,7 @@ export interface PinStart extends LatLng {
 }
 
 interface Pin {
+  position: LatLng;
   /** Undefined until the words are for exactly where the pin now stands. */
   spot: LabelledPoint | undefined;
   move: (to: LatLng) => void;
@@ -26,10 +27,7 @@ export function usePin(start: PinStart): Pin {
   const current = position === settled ? labelled : undefined;
   return {
     spot: current && { ...current, text: landmark ?? current.text },
-    move(to) {
-      // A map reports (0, 0) while it is being laid out, and its own centre when it opens.
-      if (!isPosition(to)) return;
-      setPosition((from) => (straightLineM(from, to) === 0 ? from : to));
-    },
+    position,
+    move: setPosition,
   };
 }

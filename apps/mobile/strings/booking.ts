@@ -1,4 +1,4 @@
-import { formatMoney, type ParcelSize, type VehicleType } from '@frp/core';
+import { formatMoney, type ParcelSize, type Route, type VehicleType } from '@frp/core';
 import { formatDistance } from './format';
 import { formatDuration } from './pricing';
 
@@ -18,36 +18,38 @@ export const BOOKING_WORDS = {
   tryAgain: 'Try again',
   edit: 'Change the booking',
 
-  retry: 'Retry',
   searchAgain: 'Search again',
   notOffered: 'That choice is no longer offered here. Book again from Home.',
 } as const;
 
 export const TRIP_WORDS = {
-  ends: { pickup: 'Pickup', dropoff: 'Drop-off' },
   ask: { pickup: 'Where from?', dropoff: 'Where to?' },
   end: (end: string, place: string) => `${end}: ${place}`,
   change: { pickup: 'Change pickup', dropoff: 'Change drop-off' },
   movePin: 'Move the pin',
   swap: 'Swap pickup and drop-off',
-  searchAll: 'Search or choose on the map',
   map: 'Map of the trip',
-  route: (metres: number, seconds: number, estimate: boolean) =>
-    `${estimate ? 'Estimate · ' : ''}${formatDistance(metres)} · ${formatDuration(seconds)}`,
+  route: ({ source, distanceM, durationS }: Route) =>
+    `${source === 'estimate' ? 'Estimate · ' : ''}${formatDistance(distanceM)} · ${formatDuration(durationS)}`,
   pickupIn: (seconds: number | null) =>
     seconds === null ? 'No drivers nearby' : `Pickup in ${formatDuration(seconds)}`,
   notOffered: 'Not offered here',
   note: 'Note for the driver',
+  addNote: 'Add a note for the driver',
+  noteDone: 'Done',
   noteHint: 'Gate, landmark, what to look for',
-  problems: {
-    too_close: 'Too close to book',
-    too_far: 'Too far to book',
-    not_served: 'Not served yet',
-    off_road: 'No road here',
-    no_route: 'No route',
+  problem(code: string, end: 'pickup' | 'dropoff'): string {
+    const place = end === 'pickup' ? 'pickup' : 'drop-off';
+    const titles: Record<string, string> = {
+      too_close: 'Too close to book',
+      too_far: 'Too far to book',
+      not_served: `This ${place} is not served`,
+      off_road: `No road at the ${place}`,
+      no_route: 'No route',
+    };
+    return titles[code] ?? 'This trip cannot be priced';
   },
   noPrice: 'No price yet',
-  offlineTitle: 'You are offline',
   offlineHelp: 'Your price will appear as soon as you are back online.',
 } as const;
 

@@ -7,20 +7,14 @@ export const PLACE_WORDS = {
   searching: 'Searching…',
   noResults: (typed: string) => `Nothing found for “${typed}”`,
   noResultsHelp: 'Try a landmark nearby, or choose the spot on the map.',
-  searchOffline: 'Search needs a connection. Saved and recent places still work.',
-  retry: 'Retry',
   noteFound: (note: string) => `“${note}” goes with the address, for the driver.`,
-  confirmOnMap: 'Confirm on map',
 
-  saved: 'Saved places',
-  recent: 'Recent',
   save: (name: string) => `Save ${name}`,
   saveTitle: 'Save this place',
   saveName: 'Name',
   saveNames: ['Home', 'Work', 'School'],
   saveAction: 'Save place',
   savedAs: (label: string) => `Saved as ${label}`,
-  cancel: 'Cancel',
 
   current: 'Current location',
   useCurrent: 'Use current location',
@@ -34,11 +28,9 @@ export const PLACE_WORDS = {
 
   onMap: 'Choose on map',
   pinMap: 'Map. Move it to put the pin on the exact spot',
-  pinHelp: 'Move the map to put the pin on the exact spot.',
+  pinHelp: 'Move the map to place the pin',
   pinLoading: 'Finding the address…',
   pinConfirm: 'Confirm this spot',
   pinNotServed: 'This spot is outside the cities we serve.',
   pinUnlabelled: ({ lat, lng }: LatLng) => `Pin at ${lat.toFixed(5)} ${lng.toFixed(5)}`,
-  backToSearch: 'Back to search',
-  close: 'Close',
 } as const;

@@ -7,6 +7,7 @@ import { optionKey, useQuote } from '@/hooks/quotes';
 import { usePlaceOrder } from '@/hooks/usePlaceOrder';
 import { failureMessage } from '@/services/api';
 import { BOOKING_WORDS as WORDS } from '@/strings/booking';
+import { COMMON } from '@/strings/common';
 import { space } from '@/theme';
 import { BookButton } from './BookButton';
 
@@ -65,7 +66,7 @@ export function RetryOrder({ order }: { order: Order }): ReactElement {
     <View style={styles.stack}>
       <Notice message={failure ? failureMessage(failure) : quote && WORDS.notOffered} />
       <Button
-        label={WORDS.retry}
+        label={COMMON.retry}
         icon="refresh"
         busy={quoting.loading}
         disabled={!online || !!quote}

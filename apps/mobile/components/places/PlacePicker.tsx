@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header, IconButton, ListRow, Overlay, Screen, TextField } from '@/components/ui';
 import { useCurrentPlace } from '@/hooks/useCurrentPlace';
+import { useKnownPlaces } from '@/hooks/useKnownPlaces';
 import type { PinStart } from '@/hooks/usePin';
 import { pointOf } from '@/services/places';
 import { useAppDispatch } from '@/store';
@@ -38,6 +39,7 @@ function OpenPicker(props: Omit<PlacePickerProps, 'visible'>): ReactElement {
   const { title, pinAt, onPick, onClose } = props;
   const dispatch = useAppDispatch();
   const here = useCurrentPlace();
+  const known = useKnownPlaces();
   const near = props.near ?? here.place;
   const [typed, setTyped] = useState('');
   const [pin, setPin] = useState<{ start: PinStart; note?: string } | undefined>(
@@ -97,7 +99,7 @@ function OpenPicker(props: Omit<PlacePickerProps, 'visible'>): ReactElement {
         onPress={() => (here.place ? onPick(here.place) : here.refresh())}
       />
       <ListRow icon="map" title={WORDS.onMap} chevron onPress={openMap} />
-      <KnownPlaces onPick={pick} onSave={setSaving} />
+      <KnownPlaces known={known} onPick={pick} onSave={setSaving} />
     </View>
   );
 

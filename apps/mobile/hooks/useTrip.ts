@@ -1,0 +1,65 @@
+import type { OrderPayload, PaymentMethod, Point, QuoteOption } from '@frp/core';
+import { useQueryClient } from '@tanstack/react-query';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { endChosen, tripChanged } from '@/store/booking';
+import type { End, NotedPlace, TripType } from '@/store/booking';
+import { askForQuote, useQuote, type Quoting } from './quotes';
+import { useCurrentPlace, type CurrentPlace } from './useCurrentPlace';
+import { usePlaceOrder, type Placing } from './usePlaceOrder';
+
+type Details = Pick<OrderPayload, 'vehicleType' | 'parcelSize' | 'recipient' | 'description'>;
+
+export interface Trip extends Record<End, Point | undefined> {
+  type: TripType;
+  here: CurrentPlace;
+  /** Whether the pickup is wherever the phone is. */
+  following: boolean;
+  note: string;
+  quoting: Quoting;
+  placing: Placing;
+  choose: (end: End, place: NotedPlace) => void;
+  swap: () => void;
+  setNote: (note: string) => void;
+  book: (option: QuoteOption, paymentMethod: PaymentMethod, details: Details) => void;
+}
+
+/** What a ride and a parcel share: two ends, their price, a note, and booking. */
+export function useTrip(type: TripType): Trip {
+  const client = useQueryClient();
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector((state) => state.booking[type]);
+  const here = useCurrentPlace();
+  const placing = usePlaceOrder(type);
+  const sent = placing.unanswered?.attempt;
+  const pickup = sent?.pickup ?? draft.pickup?.point ?? here.place;
+  const dropoff = sent?.dropoff ?? draft.dropoff?.point;
+  const quoting = useQuote(pickup && dropoff && !sent ? { type, pickup, dropoff } : null);
+
+  return {
+    type,
+    here,
+    following: !draft.pickup && !sent,
+    pickup,
+    dropoff,
+    note: draft.note,
+    quoting,
+    placing,
+    choose(end, place) {
+      const next = { type, pickup, dropoff, [end]: place.point };
+      if (next.pickup && next.dropoff) askForQuote(client, next);
+      const { lat, lng } = place.point;
+      const follow = end === 'pickup' && lat === here.place?.lat && lng === here.place.lng;
+      dispatch(endChosen({ type, end, place: follow && !place.note ? null : place }));
+    },
+    swap() {
+      const from = draft.pickup ?? (pickup && { point: pickup });
+      if (from && dropoff) dispatch(tripChanged({ type, pickup: draft.dropoff, dropoff: from }));
+    },
+    setNote: (note) => void dispatch(tripChanged({ type, note })),
+    book({ totalCentavos }, paymentMethod, details) {
+      if (!quoting.quote || !pickup || !dropoff) return;
+      const payload = { quoteId: quoting.quote.id, paymentMethod, note: draft.note, ...details };
+      placing.place({ payload, totalCentavos, pickup, dropoff });
+    },
+  };
+}
