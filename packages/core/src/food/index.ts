@@ -1,4 +1,5 @@
 export * from '../wording/food';
+export * from './cart';
 export * from './hours';
 export * from './limits';
 export * from './models';

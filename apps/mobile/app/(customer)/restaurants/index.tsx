@@ -1,0 +1,1 @@
+export { RestaurantsScreen as default } from '@/screens/food/RestaurantsScreen';

@@ -1,0 +1,1 @@
+export { MenuEditorScreen as default } from '@/screens/partner/MenuEditorScreen';

@@ -1,0 +1,5 @@
+export const { UIImagePickerPreferredAssetRepresentationMode } = jest.requireActual(
+  'expo-image-picker/build/ImagePicker.types',
+);
+
+export const launchImageLibraryAsync = jest.fn(async () => ({ canceled: true, assets: null }));
