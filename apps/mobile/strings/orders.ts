@@ -1,10 +1,12 @@
-import type { Order, OrderStatus, OrderType } from '@frp/core';
+import type { Order, OrderStatus, OrderType, VehicleType } from '@frp/core';
 
 export const ORDER_TYPE_LABELS: Record<OrderType, string> = {
   ride: 'Ride',
   parcel: 'Parcel',
   food: 'Food',
 };
+
+export const VEHICLE_LABELS: Record<VehicleType, string> = { motorbike: 'Motorbike', car: 'Car' };
 
 const STATUS_LABELS: Record<OrderStatus, string> = {
   searching: 'Finding a driver',
@@ -26,7 +28,7 @@ const STATUS_LABELS: Record<OrderStatus, string> = {
 export const statusLabel = (status: OrderStatus): string => STATUS_LABELS[status];
 
 export function orderTitle({ type, vehicleType, restaurant }: Order): string {
-  if (type === 'ride') return vehicleType === 'car' ? 'Car ride' : 'Motorbike ride';
+  if (type === 'ride') return `${VEHICLE_LABELS[vehicleType]} ride`;
   return restaurant?.name || ORDER_TYPE_LABELS[type];
 }
 

@@ -1,4 +1,5 @@
 import type { Order, OrderStatus, VehicleType } from '@frp/core';
+import { VEHICLE_LABELS } from './orders';
 
 const SENTENCES: Record<OrderStatus, string> = {
   searching: 'We are offering your booking to the nearest drivers.',
@@ -37,7 +38,7 @@ export const TRACKING_WORDS = {
   cannotCall: (mobile: string) => `This device cannot place calls. The number is ${mobile}.`,
   chat: (name: string) => `Chat with ${name}`,
   vehicle: (type: VehicleType, plate: string) =>
-    `${type === 'car' ? 'Car' : 'Motorbike'} · ${plate}`,
+    `${VEHICLE_LABELS[type]} · ${plate}`,
   total: { cash: 'Total, in cash', online: 'Total, online' },
   receipt: 'View receipt',
   cancel: 'Cancel order',

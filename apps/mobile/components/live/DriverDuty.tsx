@@ -19,8 +19,8 @@ function useOpenJob(jobId: string | undefined): void {
   const pathname = usePathname();
   const opened = useRef<string>(undefined);
   useEffect(() => {
-    // The driver's routes exist only after the first redirect away from the root.
-    if (jobId === opened.current || !/^\/(driver|chat|profile)/.test(pathname)) return;
+    // From the root, the redirect to the driver's home has to finish first.
+    if (jobId === opened.current || pathname === '/') return;
     opened.current = jobId;
     if (!jobId || pathname.endsWith(jobId)) return;
     router.navigate(`/driver/job/${jobId}`);

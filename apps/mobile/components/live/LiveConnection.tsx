@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { NewOrderAlert } from '@/components/partner/NewOrderAlert';
 import { useConnection } from '@/hooks/connection';
 import { usePushAlerts } from '@/hooks/push';
 import { useUser } from '@/hooks/session';
@@ -14,5 +15,6 @@ export function LiveConnection(): ReactElement | null {
     crashReporter.setUser(id);
     return () => crashReporter.setUser(null);
   }, [id]);
+  if (role === 'restaurant') return <NewOrderAlert />;
   return role === 'driver' ? <DriverDuty /> : null;
 }
