@@ -1,6 +1,7 @@
 import type { Order, Point } from '@frp/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { typedMobile } from '@/services/typedMobile';
 import { useAppDispatch } from '@/store';
 import { choicesChanged, endChosen, tripChanged } from '@/store/booking';
 import type { NotedPlace, TripType } from '@/store/booking';

@@ -45,8 +45,8 @@ export function useTrip(type: TripType): Trip {
     quoting,
     placing,
     choose(end, place) {
-      const next = { type, pickup, dropoff, [end]: place.point };
-      if (next.pickup && next.dropoff) askForQuote(client, next);
+      const [from, to] = end === 'pickup' ? [place.point, dropoff] : [pickup, place.point];
+      if (from && to) askForQuote(client, { type, pickup: from, dropoff: to });
       const { lat, lng } = place.point;
       const follow = end === 'pickup' && lat === here.place?.lat && lng === here.place.lng;
       dispatch(endChosen({ type, end, place: follow && !place.note ? null : place }));

@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
-import { Image, type ImageSourcePropType } from 'react-native';
+import { Image } from 'react-native';
 import box from '@/assets/art/box.png';
 import car from '@/assets/art/car.png';
 import document from '@/assets/art/document.png';
 import food from '@/assets/art/food.png';
 import motorbike from '@/assets/art/motorbike.png';
 
-const DRAWINGS = { box, car, document, food, motorbike } satisfies Record<
-  string,
-  ImageSourcePropType
->;
+const DRAWINGS = { box, car, document, food, motorbike };
 
 export type ArtName = keyof typeof DRAWINGS;
 

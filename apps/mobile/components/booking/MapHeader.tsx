@@ -23,11 +23,7 @@ export function MapHeader({ title, option }: MapHeaderProps): ReactElement {
         <Text heading={1} variant="label">
           {title}
         </Text>
-        {option && (
-          <Text variant="caption">
-            {TRIP_WORDS.route(option)}
-          </Text>
-        )}
+        {option && <Text variant="caption">{TRIP_WORDS.route(option)}</Text>}
       </View>
     </View>
   );

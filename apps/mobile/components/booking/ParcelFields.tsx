@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, FormField, MOBILE_INPUT, Notice, Text } from '@/components/ui';
 import type { ParcelForm } from '@/hooks/useParcelForm';
+import { typedMobile } from '@/services/typedMobile';
 import { useAppSelector } from '@/store';
 import { PARCEL_WORDS as WORDS } from '@/strings/booking';
 import { space } from '@/theme';
