@@ -18,3 +18,7 @@ export function splitLabel(text: string): { name: string; area: string } {
 }
 
 export const plainPoint = ({ text, lat, lng }: Point): Point => ({ text, lat, lng });
+
+/** For an address with no note of its own: a block and lot is the part most worth keeping. */
+export const withNote = ({ text }: Point, note: string | undefined): string =>
+  note ? `${note}, ${text}` : text;

@@ -1,5 +1,6 @@
 import { formatMoney, type ParcelSize, type Route, type VehicleType } from '@frp/core';
 import { formatDistance } from './format';
+import { VEHICLE_LABELS } from './orders';
 import { formatDuration } from './pricing';
 
 export const BOOKING_WORDS = {
@@ -54,15 +55,13 @@ export const TRIP_WORDS = {
 } as const;
 
 const SEATS: Record<VehicleType, string> = { motorbike: '1 seat', car: '4 seats' };
-const VEHICLES: Record<VehicleType, string> = { motorbike: 'Motorbike', car: 'Car' };
 
 export const RIDE_WORDS = {
   title: 'Book a ride',
   choice: 'Vehicle',
-  vehicles: VEHICLES,
   facts: (vehicle: VehicleType, durationS: number | undefined) =>
     durationS === undefined ? SEATS[vehicle] : `${SEATS[vehicle]} · ${formatDuration(durationS)}`,
-  book: (vehicle: VehicleType) => `Book ${VEHICLES[vehicle]}`,
+  book: (vehicle: VehicleType) => `Book ${VEHICLE_LABELS[vehicle]}`,
 } as const;
 
 const FITS: Record<ParcelSize, string> = { document: 'An envelope', small: 'Shoebox, up to 5 kg' };

@@ -5,7 +5,7 @@ import { IconButton, Text } from '@/components/ui';
 import { goBack } from '@/hooks/navigation';
 import { TRIP_WORDS } from '@/strings/booking';
 import { COMMON } from '@/strings/common';
-import { colours, radius, shadows, space, TOUCH } from '@/theme';
+import { colours, shadows, space, TOUCH } from '@/theme';
 
 export const MAP_HEADER_HEIGHT = TOUCH + space.sm;
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, FormField, Icon, IconButton, ModalSheet, SubmitButton, Text } from '@/components/ui';
 import { useAddresses, useSaveAddress } from '@/hooks/addresses';
 import { payloadResolver, useSubmitForm } from '@/hooks/form';
-import { isSameSpot, splitLabel } from '@/services/places';
+import { isSameSpot, splitLabel, withNote } from '@/services/places';
 import type { NotedPlace } from '@/store/booking';
 import { PLACE_WORDS as WORDS } from '@/strings/places';
 import { space, TOUCH } from '@/theme';
@@ -42,8 +42,7 @@ interface SavePlaceProps {
 
 export function SavePlace({ place: { point, note }, onClose }: SavePlaceProps): ReactElement {
   const { mutateAsync } = useSaveAddress();
-  // An address has no note of its own, and a block and lot is the part most worth keeping.
-  const text = note ? `${note}, ${point.text}` : point.text;
+  const text = withNote(point, note);
   const form = useSubmitForm<AddressPayload, AddressPayload>(
     payloadResolver(AddressPayload),
     { ...point, text, label: '' },

@@ -6,6 +6,7 @@ import { useTrip } from '@/hooks/useTrip';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { choicesChanged } from '@/store/booking';
 import { RIDE_WORDS as WORDS } from '@/strings/booking';
+import { VEHICLE_LABELS } from '@/strings/orders';
 
 const SHEET_HEIGHT = 500;
 
@@ -28,7 +29,7 @@ export function RideScreen(): ReactElement {
       onChange={(chosen) => dispatch(choicesChanged({ vehicleType: chosen }))}
       choices={VEHICLE_TYPES.map((value) => ({
         value,
-        label: WORDS.vehicles[value],
+        label: VEHICLE_LABELS[value],
         art: value,
         facts: WORDS.facts(value, optionFor(value)?.durationS),
         option: optionFor(value),
