@@ -1,8 +1,7 @@
 import { SOCKET_UNAUTHENTICATED } from '@frp/core';
 import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import * as Linking from 'expo-linking';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { device, moveTo } from '@/test/device';
 import { emit, pass, press, setConnected } from '@/test/driving';
 import { advanced, anOffer, anOrder, DRIVER, serveOrders } from '@/test/orders';
