@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import type { LatLng, PlaceKind } from '@frp/core';
+import { straightLineM, type LatLng, type PlaceKind } from '@frp/core';
 import { GAZETTEER_FILE, LANDMARKS_DIR, readJson } from './data-files';
 import { addressOf, type Entry } from './entry';
 import { mergeEntries } from './merge';
@@ -36,12 +36,20 @@ function toEntry({ district, town, checked, wide = false, ...known }: Landmark):
   };
 }
 
+const AIRFIELD_M = 4_000;
+
+function readBundled(): Entry[] {
+  const listed = readLandmarks().map(toEntry);
+  const terminals = listed.filter(({ kind }) => kind === 'airport');
+  // Where the terminals are listed, the middle of the runway would only mislead.
+  const packaged = readJson<Entry[]>(GAZETTEER_FILE).filter(
+    (entry) =>
+      entry.kind !== 'airport' || terminals.every((at) => straightLineM(at, entry) > AIRFIELD_M),
+  );
+  return mergeEntries(listed, packaged, (own, twin) => ({ ...own, town: own.town ?? twin.town }));
+}
+
 let bundled: readonly Entry[] | undefined;
 
 /** The places that ship with the server, read once per process. */
-export const bundledEntries = (): readonly Entry[] =>
-  (bundled ??= mergeEntries(
-    readLandmarks().map(toEntry),
-    readJson<Entry[]>(GAZETTEER_FILE),
-    (listed, packaged) => ({ ...listed, town: listed.town ?? packaged.town }),
-  ));
+export const bundledEntries = (): readonly Entry[] => (bundled ??= readBundled());

@@ -5,7 +5,7 @@ import type { Box } from './point-index';
 import { Describer } from './reverse';
 import { NameSearch } from './search/name-search';
 import { StreetMap } from './street-map';
-import { parseQuery, termsOf, type Term } from './text/query';
+import { parseQuery, termsOf } from './text/query';
 
 const RESULTS = 10;
 /** How many streets of each name are tried for a junction. */
@@ -31,9 +31,9 @@ export class Gazetteer {
     const terms = termsOf(place);
     const junctions = streets ? this.junctions(streets, near) : [];
     const items = [...junctions, ...this.names.find(terms, near).map(toPlace)].slice(0, RESULTS);
-    if (items.length > 0 || terms.length < 2) return { items, note };
+    if (items.length > 0) return { items, note };
     // The driver still needs whatever could not be found, and the customer shows where it is.
-    const partly = this.findPart(terms, near).slice(0, RESULTS);
+    const partly = this.names.findInPart(terms, near).slice(0, RESULTS);
     return {
       items: partly.map((entry) => ({ ...toPlace(entry), needsPin: true })),
       note: partly.length > 0 ? typed : note,
@@ -69,16 +69,5 @@ export class Gazetteer {
       (place, at) =>
         found.findIndex((other) => straightLineM(place, other) < SAME_JUNCTION_M) === at,
     );
-  }
-
-  /** Matches the longest run of the terms that names anything, the earliest such run first. */
-  private findPart(terms: readonly Term[], near?: LatLng): Entry[] {
-    for (let size = terms.length - 1; size > 0; size--) {
-      for (let from = 0; from + size <= terms.length; from++) {
-        const found = this.names.find(terms.slice(from, from + size), near);
-        if (found.length > 0) return found;
-      }
-    }
-    return [];
   }
 }

@@ -15,9 +15,10 @@ const UNSURE_SPOT_M = 3_000;
 const isLoose = ({ kind }: Entry): boolean => kind === 'landmark' || kind === 'shop';
 
 function isSamePlace(known: Entry, other: Entry): boolean {
+  // A salon may be called Aura too, so a nickname is not enough where the kinds differ.
   const alike =
     known.kind === other.kind ||
-    (isSpot(known) && isSpot(other) && (isLoose(known) || isLoose(other)));
+    (isSpot(known) && isSpot(other) && (isLoose(known) || isLoose(other)) && nameKey(known.name) === nameKey(other.name));
   const reach = REACH_M[known.kind] ?? (known.provisional ? UNSURE_SPOT_M : SURE_SPOT_M);
   return alike && straightLineM(known, other) <= reach;
 }
@@ -55,7 +56,9 @@ export function mergeEntries(
 
 /** An imported position replaces an unconfirmed one. The place keeps every name it had. */
 export function preferImported(bundled: Entry, imported: Entry): Entry {
-  const kept = bundled.provisional ? { ...imported, kind: bundled.kind } : bundled;
+  const name = bundled.kind === 'street' ? imported.name : bundled.name;
+  const town = imported.town ?? bundled.town;
+  const kept = bundled.provisional ? { ...imported, name, town, kind: bundled.kind } : bundled;
   const names = new Set([...namesOf(bundled), ...namesOf(imported)]);
   names.delete(kept.name);
   return {

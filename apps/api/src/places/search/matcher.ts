@@ -10,18 +10,23 @@ export interface Hit {
   row: number;
   /** Lower is better. */
   cost: number;
+  /** It matches only if the customer mistyped. */
+  slipped: boolean;
 }
 
 /** One unit of cost is a doubling of the distance. */
-export const COST = {
+const COST = {
   /** More than crossing the country, so that exact names come first. */
   inexact: 14,
   wordNotTyped: 0.6,
   roadWordNotTyped: 1.5,
   roadWordAbsent: 5,
   optionalWordAbsent: 1,
+  /** Once, when a term is found in the place's area and not its name: "SM Manila" is one mall. */
+  needsContext: 4,
   termInContext: 0.5,
-  onlyContext: 3,
+  /** Nicknames are short, which would flatter them whenever they match only in part. */
+  partOfAlias: 1.2,
   lastUnfinished: 0.8,
   earlierUnfinished: 2.5,
   slip: 4,
@@ -38,6 +43,8 @@ const KM_PER_DEGREE = 111.2;
 
 const termsIn = (marks: number): number =>
   (marks | (marks >> PREFIX) | (marks >> SLIP)) & TERM_BITS;
+
+const everyWay = (terms: number): number => terms | (terms << PREFIX) | (terms << SLIP);
 
 function countBits(bits: number): number {
   let count = 0;
@@ -62,6 +69,8 @@ interface Wanted {
 export class Matcher {
   /** By word: a bit for each term that it equals, then each that it begins with, then each slip. */
   private readonly marks: Int32Array;
+  /** Of the row last judged. A field, since a result object for each row would fill the heap. */
+  private slipped = false;
 
   constructor(private readonly index: NameIndex) {
     this.marks = new Int32Array(index.vocabulary.words.length);
@@ -98,7 +107,8 @@ export class Matcher {
             cost += Math.log2(1 + KM_PER_DEGREE * Math.sqrt(north * north + east * east));
           }
           if (cost >= worst) continue;
-          keep(best, { entry: entries[entryOfRow[row]!]!, row, cost }, count);
+          const entry = entries[entryOfRow[row]!]!;
+ keep(best, { entry, row, cost, slipped: this.slipped }, count);
           worst = best[count - 1]?.cost ?? Infinity;
         }
       }
@@ -108,14 +118,14 @@ export class Matcher {
   }
 
   /** Marks the words that the term matches, and returns them. */
-  private mark({ meanings, typed, last }: Term, position: number): number[] {
+  private mark({ meanings, typed, last, literal }: Term, position: number): number[] {
     const { vocabulary } = this.index;
     const idsOf = (words: Iterable<string>): number[] =>
       [...words].flatMap((word) => vocabulary.idOf(word) ?? []);
-    const isNumber = /^\d+$/.test(typed);
+    const loose = !literal && !/^\d+$/.test(typed);
     const exact = idsOf(meanings);
-    const begun = (last || typed.length > 2) && !isNumber ? vocabulary.startingWith(typed) : [];
-    const slips = typed.length >= SLIP_MIN_LETTERS && !isNumber ? [...slipsOf(typed)] : [];
+    const begun = (last || typed.length > 2) && loose ? vocabulary.startingWith(typed) : [];
+    const slips = typed.length >= SLIP_MIN_LETTERS && loose ? [...slipsOf(typed)] : [];
     const unknown = last && exact.length + begun.length === 0 && typed.length > SLIP_MIN_LETTERS;
     const slipped = unknown ? slips.flatMap((slip) => vocabulary.startingWith(slip)) : idsOf(slips);
     const marked: number[] = [];
@@ -136,47 +146,52 @@ export class Matcher {
 
   /** How poorly a row's words fit the terms; infinite when a needed term is missing. */
   private costOfWords(row: number, { must, should, may, last }: Wanted): number {
-    const { marks, index } = this;
-    const { names, contexts, weights } = index;
-    let inName = 0;
-    let notTyped = 0;
-    let cost = 0;
-    for (let at = names.starts[row]!; at < names.starts[row + 1]!; at++) {
-      const word = names.values[at]!;
-      // A term accounts for one word only: "market" is not all of "Market! Market!".
-      const mark = marks[word]!;
-      const exact = mark & TERM_BITS & ~inName;
-      const fresh = exact || (termsIn(mark) & ~termsIn(inName) ? mark : 0);
-      inName |= exact ? exact & -exact : fresh;
-      if (fresh !== 0) continue;
-      if (weights[word] === WEIGHT.full) notTyped++;
-      else if (weights[word] === WEIGHT.slight) cost += COST.roadWordNotTyped;
-    }
-    let all = inName;
-    if ((inName & TERM_BITS) !== (must | should | may)) {
-      const elsewhere = ~(termsIn(inName) & last) & ~(inName & TERM_BITS) & TERM_BITS;
-      const open = elsewhere | (elsewhere << PREFIX) | (elsewhere << SLIP);
+    const { marks } = this;
+    const { names, contexts, weights, entryOfRow } = this.index;
+    const [first, end] = [names.starts[row]!, names.starts[row + 1]!];
+    let offered = 0;
+    for (let at = first; at < end; at++) offered |= marks[names.values[at]!]!;
+    const named = termsIn(offered);
+    let all = offered;
+    if ((named & must) !== must || (offered & may) !== may) {
+      const open = everyWay(~named & TERM_BITS);
       for (let at = contexts.starts[row]!; at < contexts.starts[row + 1]!; at++) {
         all |= marks[contexts.values[at]!]! & open;
       }
+      if ((termsIn(all) & must) !== must) return Infinity;
     }
-    const found = termsIn(all);
-    if ((found & must) !== must) return Infinity;
+    if ((named & must) === 0) return Infinity;
 
     const whole = all & TERM_BITS;
     const unfinished = (all >> PREFIX) & TERM_BITS & ~whole;
-    const slipped = found & ~whole & ~unfinished & must;
-    const named = termsIn(inName);
-    if (notTyped > 0 || (must & ~whole) !== 0) cost += COST.inexact;
-    if ((named & must) === 0) cost += COST.onlyContext;
+    const slipped = must & ~whole & ~unfinished;
+    // Each term accounts for one word, the one that it fits best: "san" is not the
+    // "Santuario" of Santuario de San Antonio, nor "market" all of Market! Market!.
+    let unspent = whole | (unfinished << PREFIX) | (slipped << SLIP);
+    let notTyped = 0;
+    let cost = 0;
+    for (let at = first; at < end; at++) {
+      const word = names.values[at]!;
+      const fits = marks[word]! & unspent;
+      if (fits !== 0) unspent ^= fits & -fits;
+      else if (weights[word] === WEIGHT.full) notTyped++;
+      else if (weights[word] === WEIGHT.slight) cost += COST.roadWordNotTyped;
+    }
+    const doubled = termsIn(unspent) & named & must;
+    if (notTyped > 0 || doubled !== 0 || (must & ~whole) !== 0) {
+      const isAlias = row > 0 && entryOfRow[row - 1] === entryOfRow[row];
+      cost += COST.inexact + (isAlias ? COST.partOfAlias : 0);
+    }
+    if ((must & ~named) !== 0) cost += COST.needsContext;
+    this.slipped = slipped !== 0;
     return (
       cost +
       COST.wordNotTyped * notTyped +
       COST.termInContext * countBits(must & ~named) +
       COST.roadWordAbsent * countBits(should & ~named) +
-      COST.optionalWordAbsent * countBits(may & ~found) +
+      COST.optionalWordAbsent * countBits(may & ~termsIn(all)) +
       COST.lastUnfinished * countBits(unfinished & last) +
-      COST.earlierUnfinished * countBits(unfinished & ~last) +
+      COST.earlierUnfinished * countBits((unfinished & ~last) | doubled) +
       (notTyped === 0 ? COST.slipInWholeName : COST.slip) * countBits(slipped)
     );
   }

@@ -1,6 +1,6 @@
 import { namesOf, type Entry } from '../entry';
 import { fold } from '../text/fold';
-import { KIND_WORDS, OPTIONAL_WORDS, ROAD_WORDS } from '../text/spellings';
+import { KIND_WORDS, KINDS_ASKED_FOR, OPTIONAL_WORDS, ROAD_WORDS } from '../text/spellings';
 import { PackedLists } from './packed-lists';
 import { Vocabulary } from './vocabulary';
 
@@ -63,6 +63,7 @@ export class NameIndex {
           ...(spellings.length > 1 ? spellings.flat() : []),
         ]),
       ];
+      if (KINDS_ASKED_FOR.has(entry.kind)) spellings.push(wordsOf(entry.kind));
       for (const words of spellings) {
         names.push(words);
         contexts.push(context);

@@ -7,6 +7,10 @@ import { NameIndex } from './name-index';
 /** More than are shown, so that a near namesake is not crowded out by better-known far ones. */
 const CANDIDATES = 30;
 const RESPACING_COST = 0.5;
+/** Beside a much better match, a guess at a typo is noise: "Luneta" should not list Cuneta. */
+const SLIP_MARGIN = 11;
+
+const isTelling = ({ need, typed }: Term): boolean => need === 'must' && /\D{3}/.test(typed);
 
 /** Finds places by their names. */
 export class NameSearch {
@@ -26,20 +30,41 @@ export class NameSearch {
         keep(hits, { ...hit, cost: hit.cost + RESPACING_COST }, CANDIDATES);
       }
     }
-    return near ? this.namesakesByNearness(hits, near) : hits.map(({ entry }) => entry);
+    return this.listed(hits, near);
+  }
+
+  /** The places that match the most words in a row, for when none matches them all. */
+  findInPart(terms: readonly Term[], near?: LatLng): Entry[] {
+    const literal = terms.map((term) => ({ ...term, literal: true }));
+    for (let size = terms.length - 1; size > 0; size--) {
+      const hits: Hit[] = [];
+      for (let from = 0; from + size <= terms.length; from++) {
+        const run = literal.slice(from, from + size);
+        if (!run.some(isTelling)) continue;
+        for (const hit of this.matcher.match(run, near, CANDIDATES)) keep(hits, hit, CANDIDATES);
+      }
+      if (hits.length > 0) return this.listed(hits, near);
+    }
+    return [];
+  }
+
+  private listed(hits: Hit[], near?: LatLng): Entry[] {
+    const likely = hits.filter(({ slipped, cost }) => !slipped || cost < hits[0]!.cost + SLIP_MARGIN);
+    return near ? this.namesakesByNearness(likely, near) : likely.map(({ entry }) => entry);
   }
 
   /** The terms with a space taken out ("green belt") or put in ("laspinas"). */
   private respacings(terms: readonly Term[]): Term[][] {
     const { vocabulary } = this.index;
     const has = (word: string): boolean => vocabulary.idOf(word) !== undefined;
-    const spelled = (typed: string, last: boolean): Term => ({
+    const spelled = (typed: string, last = false): Term => ({
       meanings: [typed],
       typed,
       last,
+      literal: !last,
       need: 'must',
     });
-    return terms.flatMap(({ typed, last }, at) => {
+    return terms.flatMap(({ typed }, at) => {
       const readings: Term[][] = [];
       const next = terms[at + 1];
       const joined = typed + next?.typed;
@@ -50,7 +75,7 @@ export class NameSearch {
         for (let cut = 2; cut < typed.length - 1; cut++) {
           const [head, tail] = [typed.slice(0, cut), typed.slice(cut)];
           if (!has(head) || !has(tail)) continue;
-          readings.push(terms.toSpliced(at, 1, spelled(head, false), spelled(tail, last)));
+          readings.push(terms.toSpliced(at, 1, spelled(head), spelled(tail)));
         }
       }
       return readings;

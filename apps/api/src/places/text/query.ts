@@ -7,6 +7,8 @@ export interface Term {
   meanings: readonly string[];
   /** The letters that it may be the start of, or a slip for. */
   typed: string;
+  /** Neither a beginning nor a slip: for words that are themselves a guess at the query. */
+  literal?: boolean;
   /** The last word may be unfinished. */
   last: boolean;
   /** Whether a place must match it. */
@@ -36,6 +38,8 @@ const DWELLING = [
   String.raw`(?:#|\bno\.) ?${NUMBER}\b`,
   String.raw`\b(?:\d{1,3}(?:st|nd|rd|th)|ground) (?:floor|flr)\b\.?`,
   String.raw`\b(?:\d{1,3}|g)/f\b`,
+  // A house number, unless the number is the street's name.
+  String.raw`^\d{1,5}(?:-?[a-z])?(?=,? \D{2,40}? (?:st|street|ave|avenue|rd|road|blvd|boulevard)\b)`,
 ].join('|');
 const DWELLINGS = new RegExp(DWELLING, 'gi');
 

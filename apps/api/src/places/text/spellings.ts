@@ -58,6 +58,7 @@ export const SPELLINGS: ReadonlyMap<string, readonly string[]> = new Map([
 
 /** Runs of words that stand for others. They apply to folded text. */
 export const PHRASES: readonly (readonly [RegExp, string])[] = [
+  [/\bq avenue\b/g, 'quezon avenue'],
   [/\bhi way\b/g, 'highway'],
   [/\b(?:7 11|seven eleven)\b/g, '7 eleven'],
   [/\bmc (?:do|donalds?)\b/g, 'mcdonalds'],
@@ -85,16 +86,26 @@ export const OPTIONAL_WORDS = words('barangay city');
 /** People leave these out or mix them up, but they do tell Makati Avenue from Makati. */
 export const ROAD_WORDS = words('street avenue road boulevard highway drive');
 
-/** Words that find a kind of place whatever its name. */
+/** Kinds that people ask for by the bare word, wanting the nearest. */
+export const KINDS_ASKED_FOR: ReadonlySet<PlaceKind> = new Set([
+  'airport',
+  'church',
+  'hospital',
+  'mall',
+  'market',
+  'station',
+]);
+
+/** Words that people add to the name of a place of that kind. */
 export const KIND_WORDS: Partial<Record<PlaceKind, readonly string[]>> = {
-  mall: ['mall'],
-  station: ['station', 'terminal'],
   airport: ['airport'],
-  hospital: ['hospital'],
-  school: ['school', 'university', 'campus'],
   church: ['church', 'parish'],
-  market: ['market', 'public'],
-  hotel: ['hotel'],
-  food: ['restaurant'],
   district: ['village', 'subdivision', 'district'],
+  food: ['restaurant'],
+  hospital: ['hospital'],
+  hotel: ['hotel'],
+  mall: ['mall'],
+  market: ['market', 'public'],
+  school: ['school', 'university', 'college', 'campus'],
+  station: ['station', 'terminal'],
 };
