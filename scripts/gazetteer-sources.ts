@@ -105,7 +105,11 @@ export function provinces(): Province[] {
       .map((town) => ({
         name: town.name,
         barangays: new Map(
-          getBarangaysByMunicipality(town.psgcCode).map((b) => [nameKey(b.name), b.name]),
+          getBarangaysByMunicipality(town.psgcCode).map(({ name: official }) => {
+            // Some cities number theirs: "Bgy. 37 - Bitano (Pob.)".
+            const plain = official.replace(/^Bgy\..*? - | \(.*\)/g, '');
+            return [nameKey(plain), plain];
+          }),
         ),
       })),
   }));

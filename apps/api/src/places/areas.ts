@@ -22,7 +22,7 @@ export class Areas {
 
   constructor(entries: readonly Entry[]) {
     const anchors = entries.filter(({ town }) => town !== undefined);
-    this.districts = new PointIndex(anchors.filter(({ kind }) => kind === 'district'));
+    this.districts = new PointIndex(entries.filter(({ kind }) => kind === 'district'));
     this.anchors = new PointIndex(anchors);
   }
 
@@ -35,11 +35,10 @@ export class Areas {
   }
 
   /** Such as "Malate, Manila". Empty far from every town. */
-  areaAt(at: LatLng): string {
-    const town = this.townAt(at);
+  areaAt(at: LatLng, town: string | undefined = this.townAt(at)): string {
     const district = this.districts
       .around(at, DISTRICT_REACH_M, DISTRICTS_TRIED)
-      .find((candidate) => candidate.town === town);
+      .find((candidate) => (candidate.town ?? town) === town);
     return addressOf(district?.name, town);
   }
 }

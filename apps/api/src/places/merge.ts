@@ -18,7 +18,10 @@ function isSamePlace(known: Entry, other: Entry): boolean {
   // A salon may be called Aura too, so a nickname is not enough where the kinds differ.
   const alike =
     known.kind === other.kind ||
-    (isSpot(known) && isSpot(other) && (isLoose(known) || isLoose(other)) && nameKey(known.name) === nameKey(other.name));
+    (isSpot(known) &&
+      isSpot(other) &&
+      (isLoose(known) || isLoose(other)) &&
+      nameKey(known.name) === nameKey(other.name));
   const reach = REACH_M[known.kind] ?? (known.provisional ? UNSURE_SPOT_M : SURE_SPOT_M);
   return alike && straightLineM(known, other) <= reach;
 }

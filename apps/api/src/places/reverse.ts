@@ -32,7 +32,7 @@ export class Describer {
     const area = this.areas.areaAt(at);
     const spots = this.spots.around(at, Math.max(...NEAR_M), SPOTS_TRIED);
     const here = closest(at, spots, AT_M);
-    if (here && !here.provisional) return addressOf(here.name, street, area);
+    if (here && !here.provisional) return addressOf(here.name, here.area);
     const near = closest(at, spots, NEAR_M);
     if (near) return addressOf(PLACE_WORDS.near(near.name, street), area);
     if (street) return addressOf(street, area);

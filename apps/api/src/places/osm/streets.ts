@@ -15,6 +15,7 @@ export interface StreetWay extends Named {
 const POINT_EVERY_M = 40;
 /** On a longer street, the middle is too far from the ends to price a trip from. */
 const PRICEABLE_SPAN_M = 600;
+const ONE_DISTRICT_SPAN_M = 2_500;
 /** Ways of one name are one street when they touch the same or neighbouring cells of this size. */
 const CELL_DEGREES = 0.003;
 
@@ -62,37 +63,67 @@ function runsOf(ways: StreetWay[]): StreetWay[][] {
 const midpointOf = ({ coordinates }: StreetWay): LatLng =>
   pointAt(coordinates, Math.floor(coordinates.length / 4));
 
-function toEntry(ways: StreetWay[], areas: Areas): Entry {
+const spanOf = (ways: StreetWay[]): number => extentOf(ways.flatMap(pointsOf)).spanM;
+
+const isStray = ({ spanM }: { spanM: number }): boolean => spanM <= PRICEABLE_SPAN_M;
+
+interface Stretch {
+  ways: StreetWay[];
+  area: string;
+  /** Whether the whole street is short, beyond this town too. */
+  isShort: boolean;
+}
+
+/** The street's own point that is nearest the middle of its ways. */
+function middleOf(ways: StreetWay[]): LatLng {
   const points = ways.flatMap(pointsOf);
-  const { centre, spanM } = extentOf(points);
-  const at = points.reduce((best, point) =>
+  const { centre } = extentOf(points);
+  return points.reduce((best, point) =>
     straightLineM(point, centre) < straightLineM(best, centre) ? point : best,
   );
-  const needsPin = spanM > PRICEABLE_SPAN_M;
-  // A street that runs for kilometres is in no one district.
-  const area = spanM > 4 * PRICEABLE_SPAN_M ? areas.townAt(midpointOf(ways[0]!)) : areas.areaAt(at);
-  return { ...mergeNamed(ways), ...at, area: area ?? '', needsPin };
+}
+
+/** A street's part in each town that it runs through. */
+function stretchesOf(run: StreetWay[], areas: Areas): Stretch[] {
+  const townOf = (way: StreetWay): string => areas.townAt(midpointOf(way)) ?? '';
+  const parts = groupBy(run, townOf)
+    .map((ways) => ({ ways, town: townOf(ways[0]!), spanM: spanOf(ways) }))
+    .sort((a, b) => b.spanM - a.spanM);
+  const [main, ...others] = parts;
+  // Borders are known only roughly, so a short way over one proves nothing.
+  const [strays, long] = [others.filter(isStray), others.filter((part) => !isStray(part))];
+  const whole = { ...main!, ways: [main!, ...strays].flatMap(({ ways }) => ways) };
+  const isShort = spanOf(run) <= PRICEABLE_SPAN_M;
+  return [whole, ...long].map(({ ways, town, spanM }) => ({
+    ways,
+    isShort,
+    area: spanM > ONE_DISTRICT_SPAN_M ? town : areas.areaAt(middleOf(ways), town),
+  }));
 }
 
 /** One entry for each street in each town, however many ways the map draws it with. */
-export function assembleStreets(ways: readonly StreetWay[], areas: Areas): ImportedPlaces {
-  const streetPoints = new Float32Array(ways.reduce((sum, way) => sum + way.coordinates.length, 0));
+export function assembleStreets(all: readonly StreetWay[], areas: Areas): ImportedPlaces {
+  const streetPoints = new Float32Array(all.reduce((sum, way) => sum + way.coordinates.length, 0));
   let filled = 0;
-  const entries = groupBy(ways, ({ name }) => nameKey(name)).flatMap((namesakes) => {
-    const stretches = runsOf(namesakes)
-      .flatMap((run) => groupBy(run, (way) => areas.townAt(midpointOf(way)) ?? ''))
-      .map((stretch) => ({ stretch, entry: toEntry(stretch, areas) }));
+  const entries = groupBy(all, ({ name }) => nameKey(name)).flatMap((namesakes) => {
+    const stretches = runsOf(namesakes).flatMap((run) => stretchesOf(run, areas));
     // Two rows that read the same would be a guess for the customer, so they become one.
-    return groupBy(stretches, ({ entry }) => entry.area).map((alike): Entry => {
-      const joined = alike.flatMap(({ stretch }) => stretch);
-      const { entry } = alike[0]!;
+    return groupBy(stretches, ({ area }) => area).map((alike): Entry => {
+      const ways = alike.flatMap((stretch) => stretch.ways);
+      const { area, isShort } = alike[0]!;
       const first = filled / 2;
-      for (const { coordinates } of joined) {
+      for (const { coordinates } of ways) {
         streetPoints.set(coordinates, filled);
         filled += coordinates.length;
       }
-      const whole = alike.length > 1 ? { ...toEntry(joined, areas), area: entry.area } : entry;
-      return { ...whole, points: [first, filled / 2] };
+      const needsPin = !isShort || alike.length > 1;
+      return {
+        ...mergeNamed(ways),
+        ...middleOf(ways),
+        area,
+        needsPin,
+        points: [first, filled / 2],
+      };
     });
   });
   return { entries, streetPoints };

@@ -108,7 +108,7 @@ export class Matcher {
           }
           if (cost >= worst) continue;
           const entry = entries[entryOfRow[row]!]!;
- keep(best, { entry, row, cost, slipped: this.slipped }, count);
+          keep(best, { entry, row, cost, slipped: this.slipped }, count);
           worst = best[count - 1]?.cost ?? Infinity;
         }
       }

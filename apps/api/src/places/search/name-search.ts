@@ -49,7 +49,9 @@ export class NameSearch {
   }
 
   private listed(hits: Hit[], near?: LatLng): Entry[] {
-    const likely = hits.filter(({ slipped, cost }) => !slipped || cost < hits[0]!.cost + SLIP_MARGIN);
+    const likely = hits.filter(
+      ({ slipped, cost }) => !slipped || cost < hits[0]!.cost + SLIP_MARGIN,
+    );
     return near ? this.namesakesByNearness(likely, near) : likely.map(({ entry }) => entry);
   }
 

@@ -11,6 +11,8 @@ const VARIANTS: Record<string, string> = {
   senator: 'sen',
   governor: 'gov',
   congressional: 'congre',
+  la: 'dela',
+  los: 'delos',
   poblacion: 'pob',
   mount: 'mt',
   fort: 'ft',
