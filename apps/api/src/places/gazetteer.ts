@@ -1,6 +1,9 @@
 import { PLACE_WORDS, straightLineM, type LatLng, type Place, type PlaceResults } from '@frp/core';
+import { bundledEntries } from './bundled';
 import { toPlace, type Entry } from './entry';
+import { readImported } from './import-files';
 import { Labels } from './labels';
+import { mergeEntries, preferImported } from './merge';
 import type { Box } from './point-index';
 import { Describer } from './reverse';
 import { NameSearch } from './search/name-search';
@@ -11,6 +14,8 @@ const RESULTS = 10;
 /** How many streets of each name are tried for a junction. */
 const STREETS_TRIED = 12;
 const SAME_JUNCTION_M = 200;
+
+let bundledGazetteer: Gazetteer | undefined;
 
 /** Everything known about places, ready to search, describe and draw. */
 export class Gazetteer {
@@ -24,6 +29,16 @@ export class Gazetteer {
     this.streets = new StreetMap(entries, streetPoints);
     this.describer = new Describer(entries, this.streets);
     this.labels = new Labels(entries);
+  }
+
+  /** The bundled places alone. One serves the whole process, since nothing in it changes. */
+  static bundled(): Gazetteer {
+    return (bundledGazetteer ??= new Gazetteer(bundledEntries()));
+  }
+
+  static withImport(dir: string): Gazetteer {
+    const { entries, streetPoints } = readImported(dir);
+    return new Gazetteer(mergeEntries(bundledEntries(), entries, preferImported), streetPoints);
   }
 
   search(typed: string, near?: LatLng): PlaceResults {

@@ -6,7 +6,6 @@ import { PointIndex, type Box } from './point-index';
 const FIRST_ZOOM: Partial<Record<PlaceKind, readonly number[]>> = {
   town: [11, 10, 8, 6],
   district: [14, 14, 13, 12],
-  street: [17, 15, 15, 14],
 };
 const SPOT_FIRST_ZOOM = [17, 16, 14, 13];
 const MAX_LABELS = 200;
@@ -14,12 +13,13 @@ const MAX_LABELS = 200;
 const firstZoom = ({ kind, fame }: Entry): number =>
   (FIRST_ZOOM[kind] ?? SPOT_FIRST_ZOOM)[Math.min(fame, FAME.national)]!;
 
-/** The names worth drawing on a map. */
+/** The names worth drawing on a map. Streets carry their own, along their lines. */
 export class Labels {
-  /** One index for each first zoom, so that a view of the country never visits a side street. */
+  /** One index for each first zoom, so that a view of the country never visits a corner shop. */
   private readonly layers: { zoom: number; index: PointIndex<Entry> }[];
 
-  constructor(entries: readonly Entry[]) {
+  constructor(all: readonly Entry[]) {
+    const entries = all.filter(({ kind }) => kind !== 'street');
     this.layers = [...new Set(entries.map(firstZoom))]
       .sort((a, b) => a - b)
       .map((zoom) => ({

@@ -66,6 +66,8 @@ export function preferImported(bundled: Entry, imported: Entry): Entry {
   names.delete(kept.name);
   return {
     ...kept,
+    // An extract may hold only a short piece of a long road.
+    needsPin: kept.needsPin || kept.kind === 'street',
     aliases: [...names],
     chain: bundled.chain ?? imported.chain,
     fame: Math.max(bundled.fame, imported.fame),
