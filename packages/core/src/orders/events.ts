@@ -31,3 +31,6 @@ export type Frame<Events> = { [E in keyof Events]: { event: E; data: Events[E] }
 
 /** The close code of a socket whose token is missing, expired or revoked. */
 export const SOCKET_UNAUTHENTICATED = 4401;
+
+/** The close code of a socket that sent frames too fast. */
+export const SOCKET_TOO_FAST = 4429;

@@ -1,4 +1,6 @@
+export * from '../wording/orders';
 export * from './events';
 export * from './models';
 export * from './payloads';
+export * from './pings';
 export * from './steps';

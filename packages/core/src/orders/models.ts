@@ -60,6 +60,7 @@ export interface Quote {
   items?: OrderItem[];
 }
 
+/** Once the order has ended, the number is empty for everyone but the sender. */
 export interface Recipient {
   name: string;
   mobile: string;
