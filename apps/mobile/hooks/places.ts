@@ -1,5 +1,6 @@
 import type { LabelledPoint, LatLng, PlaceResults } from '@frp/core';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { api } from '@/services/api';
 import { PLACE_WORDS } from '@/strings/places';
 
@@ -18,7 +19,7 @@ export function usePlaceSearch(q: string, near: LatLng | undefined): UseQueryRes
 
 /** Words for a position: undefined while they load, and its coordinates if they cannot be had. */
 export function useLabelled(position: LatLng | undefined): LabelledPoint | undefined {
-  const params = position && { lat: position.lat, lng: position.lng };
+  const params = useMemo(() => position && { lat: position.lat, lng: position.lng }, [position]);
   const { data, isError } = useQuery({
     queryKey: ['places', 'reverse', params],
     queryFn: params
@@ -26,7 +27,9 @@ export function useLabelled(position: LatLng | undefined): LabelledPoint | undef
       : skipToken,
     staleTime: FRESH_MS,
   });
-  if (data || !params || !isError) return data;
-  // Whether it is served is then left for the quote to say.
-  return { ...params, text: PLACE_WORDS.pinUnlabelled(params), served: true };
+  return useMemo(() => {
+    if (data || !params || !isError) return data;
+    // Whether it is served is then left for the quote to say.
+    return { ...params, text: PLACE_WORDS.pinUnlabelled(params), served: true };
+  }, [data, params, isError]);
 }

@@ -45,9 +45,14 @@ const quoteQuery = (payload: QuotePayload | null): UseQueryOptions<HeldQuote> =>
     gcTime: UNWATCHED_MS,
   });
 
-/** Sends the request now, so that it travels while the screen that shows it is being drawn. */
-export const askForQuote = (client: QueryClient, payload: QuotePayload): void =>
-  void client.prefetchQuery(quoteQuery(payload));
+/**
+ * Settles once the request has left. Change the screen only then: drawing holds the thread, so a
+ * request that waited for it would not be travelling in the meantime.
+ */
+export function askAhead(client: QueryClient, payload: QuotePayload | null): Promise<void> {
+  if (payload) void client.prefetchQuery(quoteQuery(payload));
+  return new Promise((resolve) => setTimeout(resolve));
+}
 
 /** The server no longer honours what is held, so every price on show is asked for again. */
 export const renewQuotes = (client: QueryClient): void =>

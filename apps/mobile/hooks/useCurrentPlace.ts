@@ -1,5 +1,6 @@
 import type { LatLng, Point } from '@frp/core';
 import { useQuery, type QueryFunctionContext } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { currentPosition } from '@/services/location';
 import { isSameSpot, plainPoint } from '@/services/places';
 import { useLabelled } from './places';
@@ -49,10 +50,11 @@ export function useCurrentPlace(): CurrentPlace {
   const labelled = useLabelled(seen && 'position' in seen ? seen.position : undefined);
   const problem = seen && 'problem' in seen ? seen.problem : undefined;
   const slow = useSettled(!labelled && !problem, SLOW_MS, false);
+  const place = useMemo(() => labelled && plainPoint(labelled), [labelled]);
   const refresh = (): void => void refetch({ cancelRefetch: false });
 
   if (problem) return { status: problem, refresh };
   if (!labelled) return { status: slow ? 'slow' : 'locating', refresh };
   if (!labelled.served) return { status: 'outside', refresh };
-  return { status: 'ready', place: plainPoint(labelled), refresh };
+  return { status: 'ready', place, refresh };
 }

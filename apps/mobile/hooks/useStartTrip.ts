@@ -5,11 +5,11 @@ import { typedMobile } from '@/services/typedMobile';
 import { useAppDispatch } from '@/store';
 import { choicesChanged, endChosen, tripChanged } from '@/store/booking';
 import type { NotedPlace, TripType } from '@/store/booking';
-import { askForQuote } from './quotes';
+import { askAhead } from './quotes';
 
 interface TripStarts {
   /** From `here`, or with no position, from the pickup that the form already has. */
-  rideTo: (place: NotedPlace, here: Point | undefined) => void;
+  rideTo: (place: NotedPlace, here: Point | undefined) => Promise<void>;
   bookAgain: (order: Order & { type: TripType }) => void;
 }
 
@@ -18,17 +18,14 @@ export function useStartTrip(): TripStarts {
   const client = useQueryClient();
   const dispatch = useAppDispatch();
   return {
-    rideTo(place, here) {
+    async rideTo(place, here) {
       const type = 'ride';
-      if (here) {
-        askForQuote(client, { type, pickup: here, dropoff: place.point });
-        dispatch(endChosen({ type, end: 'pickup', place: null }));
-      }
+      await askAhead(client, here ? { type, pickup: here, dropoff: place.point } : null);
+      if (here) dispatch(endChosen({ type, end: 'pickup', place: null }));
       dispatch(endChosen({ type, end: 'dropoff', place }));
       router.navigate('/ride');
     },
     bookAgain({ type, pickup, dropoff, note, vehicleType, parcelSize, recipient, description }) {
-      askForQuote(client, { type, pickup, dropoff });
       dispatch(tripChanged({ type, note, pickup: { point: pickup }, dropoff: { point: dropoff } }));
       if (parcelSize && recipient && description) {
         const typed = { ...recipient, mobile: typedMobile(recipient.mobile) };

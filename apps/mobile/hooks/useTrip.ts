@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { endChosen, tripChanged } from '@/store/booking';
 import type { End, NotedPlace, TripType } from '@/store/booking';
-import { askForQuote, useQuote, type Quoting } from './quotes';
+import { askAhead, useQuote, type Quoting } from './quotes';
 import { useCurrentPlace, type CurrentPlace } from './useCurrentPlace';
 import { usePlaceOrder, type Placing } from './usePlaceOrder';
 
@@ -14,10 +14,12 @@ export interface Trip extends Record<End, Point | undefined> {
   here: CurrentPlace;
   /** Whether the pickup is wherever the phone is. */
   following: boolean;
+  /** The end that waits on the customer. A pickup still being located does not. */
+  missing: End | undefined;
   note: string;
   quoting: Quoting;
   placing: Placing;
-  choose: (end: End, place: NotedPlace) => void;
+  choose: (end: End, place: NotedPlace) => Promise<void>;
   swap: () => void;
   setNote: (note: string) => void;
   book: (option: QuoteOption, paymentMethod: PaymentMethod, details: Details) => void;
@@ -34,9 +36,11 @@ export function useTrip(type: TripType): Trip {
   const pickup = sent?.pickup ?? draft.pickup?.point ?? here.place;
   const dropoff = sent?.dropoff ?? draft.dropoff?.point;
   const quoting = useQuote(pickup && dropoff && !sent ? { type, pickup, dropoff } : null);
+  const unlocated = !pickup && here.status !== 'locating';
 
   return {
     type,
+    missing: dropoff ? (unlocated ? 'pickup' : undefined) : 'dropoff',
     here,
     following: !draft.pickup && !sent,
     pickup,
@@ -44,9 +48,9 @@ export function useTrip(type: TripType): Trip {
     note: draft.note,
     quoting,
     placing,
-    choose(end, place) {
+    async choose(end, place) {
       const [from, to] = end === 'pickup' ? [place.point, dropoff] : [pickup, place.point];
-      if (from && to) askForQuote(client, { type, pickup: from, dropoff: to });
+      await askAhead(client, from && to ? { type, pickup: from, dropoff: to } : null);
       const { lat, lng } = place.point;
       const follow = end === 'pickup' && lat === here.place?.lat && lng === here.place.lng;
       dispatch(endChosen({ type, end, place: follow && !place.note ? null : place }));

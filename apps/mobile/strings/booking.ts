@@ -1,7 +1,7 @@
-import { formatMoney, type ParcelSize, type Route, type VehicleType } from '@frp/core';
+import { formatMoney, type ParcelSize, type PaymentMethod, type Route, type VehicleType } from '@frp/core';
 import { formatDistance } from './format';
 import { VEHICLE_LABELS } from './orders';
-import { formatDuration } from './pricing';
+import { formatDuration, PAYMENT_LABELS } from './pricing';
 
 export const BOOKING_WORDS = {
   priceChanged: (from: number, to: number) =>
@@ -26,6 +26,9 @@ export const BOOKING_WORDS = {
 export const TRIP_WORDS = {
   ask: { pickup: 'Where from?', dropoff: 'Where to?' },
   end: (end: string, place: string) => `${end}: ${place}`,
+  choose: { pickup: 'Choose a pickup', dropoff: 'Choose a drop-off' },
+  /** On a small phone the payment tiles may be out of sight when the button is tapped. */
+  paying: (action: string, method: PaymentMethod) => `${action} · ${PAYMENT_LABELS[method]}`,
   change: { pickup: 'Change pickup', dropoff: 'Change drop-off' },
   movePin: 'Move the pin',
   swap: 'Swap pickup and drop-off',

@@ -53,7 +53,9 @@ const DRAWINGS = {
 for (const [name, shapes] of Object.entries(DRAWINGS)) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="288" height="192" viewBox="0 0 96 64"
     stroke="${INK}" stroke-width="2" stroke-linejoin="round" stroke-linecap="round">${shapes}</svg>`;
+  const width = ['motorbike', 'car'].includes(name) ? 288 : 192;
   await sharp(Buffer.from(svg))
+    .resize(width, 192)
     .png({ palette: true })
     .toFile(join(import.meta.dirname, `${name}.png`));
 }

@@ -10,7 +10,10 @@ const DRAWINGS = { box, car, document, food, motorbike };
 
 export type ArtName = keyof typeof DRAWINGS;
 
+const WIDE: readonly ArtName[] = ['motorbike', 'car'];
+
 /** Decorative: the text beside it carries the label. */
-export function Art({ name, width }: { name: ArtName; width: number }): ReactElement {
-  return <Image aria-hidden source={DRAWINGS[name]} style={{ width, height: (width * 2) / 3 }} />;
+export function Art({ name, height }: { name: ArtName; height: number }): ReactElement {
+  const width = WIDE.includes(name) ? height * 1.5 : height;
+  return <Image aria-hidden source={DRAWINGS[name]} style={{ width, height }} />;
 }

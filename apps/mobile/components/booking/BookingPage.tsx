@@ -1,14 +1,15 @@
 import type { PaymentMethod, QuoteOption } from '@frp/core';
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stops } from '@/components/orders/Stops';
 import { KnownPlaces } from '@/components/places/KnownPlaces';
 import { PlacePicker } from '@/components/places/PlacePicker';
 import { PaymentChoice } from '@/components/pricing/PaymentChoice';
-import { KeyboardSafe, Notice, OfflineBanner, Sheet, Text } from '@/components/ui';
+import { Button, KeyboardSafe, Notice, OfflineBanner, Sheet, Text } from '@/components/ui';
 import { useKnownPlaces } from '@/hooks/useKnownPlaces';
 import type { Trip } from '@/hooks/useTrip';
+import { useAppSelector } from '@/store';
 import type { End } from '@/store/booking';
 import { BOOKING_WORDS, TRIP_WORDS } from '@/strings/booking';
 import { PLACE_WORDS } from '@/strings/places';
@@ -22,7 +23,7 @@ import { TripMap } from './TripMap';
 
 const KNOWN_PLACES_SHOWN = 4;
 /** The sheet's share of a small screen. Below `CRAMPED`, as with a keyboard up, it takes all. */
-const SHEET_SHARE = 0.76;
+const SHEET_SHARE = 0.68;
 const CRAMPED = 480;
 
 interface BookingPageProps {
@@ -43,19 +44,16 @@ type Picking = { end: End; onMap?: boolean };
 
 function TripForm(props: BookingPageProps & { onPick: (picking: Picking) => void }): ReactElement {
   const { trip, option, tiles, children, onPick } = props;
-  const { pickup, dropoff, here, quoting } = trip;
-  const unlocated = !pickup && here.status !== 'locating' && here.status !== 'ready';
-  const wanted = dropoff ? 'pickup' : 'dropoff';
+  const { pickup, dropoff, missing, here, quoting } = trip;
   const known = useKnownPlaces(dropoff ?? pickup, KNOWN_PLACES_SHOWN);
-  const suggest = (!dropoff || unlocated) && known.count > 0;
   return (
     <>
       <TripEnds trip={trip} onChange={(end) => onPick({ end })} />
       {!pickup && here.status !== 'locating' && here.status !== 'ready' && (
         <Notice tone="waiting" icon="location-off" message={PLACE_WORDS.location[here.status]} />
       )}
-      {suggest ? (
-        <KnownPlaces known={known} onPick={(place) => trip.choose(wanted, place)} />
+      {missing && known.count > 0 ? (
+        <KnownPlaces known={known} onPick={(place) => trip.choose(missing, place)} />
       ) : (
         <>
           {quoting.failure ? (
@@ -82,18 +80,20 @@ function TripForm(props: BookingPageProps & { onPick: (picking: Picking) => void
 /** A sheet over a map, with a footer that books: the frame of both the ride and the parcel. */
 export function BookingPage(props: BookingPageProps): ReactElement {
   const { title, trip, option, sheetHeight, bookLabel, onBook } = props;
-  const { pickup, dropoff, quoting, placing } = trip;
+  const { pickup, dropoff, missing, quoting, placing } = trip;
   const [picking, setPicking] = useState<Picking>();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const room = window.height < CRAMPED ? window.height : window.height * SHEET_SHARE;
   const height = Math.min(sheetHeight * window.fontScale + insets.bottom, room);
-  // The fares are drawn first, and the map catches up.
-  const drawn = useDeferredValue(option);
 
-  const footer = (
+  const method = useAppSelector((state) => state.booking.paymentMethod);
+
+  const footer = missing ? (
+    <Button label={TRIP_WORDS.choose[missing]} onPress={() => setPicking({ end: missing })} />
+  ) : (
     <BookButton
-      label={bookLabel}
+      label={TRIP_WORDS.paying(bookLabel, method)}
       quoting={quoting}
       option={option}
       placing={placing}
@@ -107,7 +107,8 @@ export function BookingPage(props: BookingPageProps): ReactElement {
         <TripMap
           pickup={pickup}
           dropoff={dropoff}
-          option={drawn}
+          option={option}
+          pricing={quoting.loading}
           top={insets.top + MAP_HEADER_HEIGHT}
         />
         <OfflineBanner />
@@ -132,8 +133,8 @@ export function BookingPage(props: BookingPageProps): ReactElement {
           near={picking.end === 'dropoff' ? pickup : (pickup ?? dropoff)}
           pinAt={picking.onMap ? trip[picking.end] : undefined}
           onClose={() => setPicking(undefined)}
-          onPick={(point, note) => {
-            trip.choose(picking.end, { point, note });
+          onPick={async (point, note) => {
+            await trip.choose(picking.end, { point, note });
             setPicking(undefined);
           }}
         />

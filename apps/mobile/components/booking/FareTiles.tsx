@@ -40,7 +40,7 @@ function Face({ choice, availability, loading, ink, chosen }: FaceProps): ReactE
   return (
     <View>
       <View style={styles.top}>
-        <Art name={art} width={54} />
+        <Art name={art} height={36} />
         <View>
           <Text variant="section" colour={ink} style={styles.fare}>
             {option ? formatMoney(option.totalCentavos) : '\u00a0'}

@@ -29,7 +29,7 @@ export function PriceDetails({ quoting, option }: PriceDetailsProps): ReactEleme
           <ModalSheet visible={open} title={WORDS.details} onClose={() => setOpen(false)}>
             <PriceBreakdown price={option} />
             <Notice
-              tone="success"
+              tone="neutral"
               icon="lock-outline"
               message={option.source === 'estimate' ? WORDS.estimated : WORDS.fixed}
             />

@@ -10,6 +10,9 @@ import { ORDER_WORDS } from '@/strings/orders';
 import { PLACE_WORDS } from '@/strings/places';
 import { colours, radius, space } from '@/theme';
 
+/** As on the map's pins. */
+const INKS = { pickup: 'strong', dropoff: 'primary' } as const;
+
 interface TripEndsProps {
   trip: Trip;
   onChange: (end: End) => void;
@@ -23,7 +26,7 @@ function EndRow({ trip, end, onChange }: TripEndsProps & { end: End }): ReactEle
   const locating = following && trip.here.status === 'locating';
   const prompt = locating ? PLACE_WORDS.location.locating : WORDS.ask[end];
   const { name, area } = splitLabel(point?.text ?? prompt);
-  const below = [following && point && PLACE_WORDS.current, area].filter(Boolean).join(' · ');
+  const below = following && point ? PLACE_WORDS.current : area;
   return (
     <Touchable
       aria-label={WORDS.end(ORDER_WORDS[end], point?.text ?? prompt)}
@@ -31,16 +34,16 @@ function EndRow({ trip, end, onChange }: TripEndsProps & { end: End }): ReactEle
       style={styles.end}
     >
       <Icon
-        name={end === 'pickup' ? 'trip-origin' : 'place'}
+        name={end === 'pickup' ? 'trip-origin' : 'flag'}
         size={20}
-        colour={atFault ? 'danger' : 'primary'}
+        colour={atFault ? 'danger' : INKS[end]}
       />
       <View style={styles.words}>
-        <Text variant="strong" colour={point ? 'strong' : 'secondary'} numberOfLines={2}>
+        <Text variant="strong" colour={point ? 'strong' : 'secondary'}>
           {name}
         </Text>
         {!!below && (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption">
             {below}
           </Text>
         )}

@@ -1,12 +1,16 @@
 import { COUNTRY, type Point, type QuoteOption } from '@frp/core';
-import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppMap, type MapMarker } from '@/components/map/AppMap';
+import { useSettled } from '@/hooks/useSettled';
 import { TRIP_WORDS } from '@/strings/booking';
 import { radius } from '@/theme';
+import { mapColours } from '@/theme/map';
 
 const NEIGHBOURHOOD_ZOOM = 15;
 const CITY_ZOOM = 11;
+const FARES_FIRST_MS = 500;
+const PAINT_MS = 50;
 
 interface TripMapProps {
   pickup: Point | undefined;
@@ -16,7 +20,7 @@ interface TripMapProps {
   top: number;
 }
 
-function TripMapView({ pickup, dropoff, option, top }: TripMapProps): ReactElement {
+const RouteMap = memo(function RouteMap({ pickup, dropoff, option, top }: TripMapProps): ReactElement {
   const markers: MapMarker[] = [];
   if (pickup) markers.push({ ...pickup, id: 'pickup', kind: 'pickup' });
   if (dropoff) markers.push({ ...dropoff, id: 'dropoff', kind: 'dropoff' });
@@ -32,13 +36,18 @@ function TripMapView({ pickup, dropoff, option, top }: TripMapProps): ReactEleme
       markers={markers}
       route={option && { polyline: option.polyline, dashed: option.source === 'estimate' }}
       padding={{ top, bottom: radius.sheet }}
-      style={styles.map}
     />
   );
+});
+
+/** Drawing a map is slow on a cheap phone, so it waits for the fares, but not on a slow link. */
+export function TripMap(props: TripMapProps & { pricing: boolean }): ReactElement {
+  const { pickup, dropoff, option, top, pricing } = props;
+  const wanted = useMemo(() => ({ pickup, dropoff, option, top }), [pickup, dropoff, option, top]);
+  const shown = useSettled<TripMapProps | null>(wanted, pricing ? FARES_FIRST_MS : PAINT_MS, null);
+  return <View style={styles.map}>{shown && <RouteMap {...shown} />}</View>;
 }
 
-export const TripMap = memo(TripMapView);
-
 const styles = StyleSheet.create({
-  map: { ...StyleSheet.absoluteFillObject, bottom: -radius.sheet },
+  map: { ...StyleSheet.absoluteFillObject, bottom: -radius.sheet, backgroundColor: mapColours.served },
 });

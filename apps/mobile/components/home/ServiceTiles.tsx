@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Art, type ArtName } from '@/components/booking/Art';
 import { Text, Touchable } from '@/components/ui';
 import { ORDER_TYPE_LABELS } from '@/strings/orders';
-import { colours, radius, space } from '@/theme';
+import { colours, radius, space, textRoom } from '@/theme';
 
 const SERVICES: { type: OrderType; art: ArtName; href: string }[] = [
   { type: 'food', art: 'food', href: '/restaurants' },
@@ -18,7 +18,7 @@ export function ServiceTiles(): ReactElement {
     <View style={styles.row}>
       {SERVICES.map(({ type, art, href }) => (
         <Touchable key={type} onPress={() => router.navigate(href)} style={styles.tile}>
-          <Art name={art} width={72} />
+          <Art name={art} height={48} />
           <Text variant="strong">{ORDER_TYPE_LABELS[type]}</Text>
         </Touchable>
       ))}
@@ -29,7 +29,8 @@ export function ServiceTiles(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   tile: {
-    flexGrow: 1,
+    flex: 1,
+    minWidth: textRoom(76),
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.xs,

@@ -33,10 +33,10 @@ export function PinStep(props: PinStepProps): ReactElement {
     <>
       <View style={styles.label}>
         <View role="status" aria-live="polite" style={styles.words}>
-          <Text variant="strong" colour={spot ? 'strong' : 'secondary'} numberOfLines={2}>
+          <Text variant="strong" colour={spot ? 'strong' : 'secondary'}>
             {name}
           </Text>
-          <Text variant="secondary" colour={outside ? 'danger' : 'secondary'} numberOfLines={2}>
+          <Text variant="secondary" colour={outside ? 'danger' : 'secondary'}>
             {outside ? WORDS.pinNotServed : area || ' '}
           </Text>
         </View>

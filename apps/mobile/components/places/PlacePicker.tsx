@@ -26,7 +26,7 @@ interface PlacePickerProps {
   /** Opens on the map at this spot, to correct it. */
   pinAt?: LatLng;
   /** The caller hides the picker. */
-  onPick: (point: Point, note?: string) => void;
+  onPick: (point: Point, note?: string) => void | Promise<void>;
   onClose: () => void;
 }
 
@@ -47,13 +47,13 @@ function OpenPicker(props: Omit<PlacePickerProps, 'visible'>): ReactElement {
   );
   const [saving, setSaving] = useState<NotedPlace>();
 
-  function pick(place: NotedPlace): void {
-    onPick(place.point, place.note);
+  async function pick(place: NotedPlace): Promise<void> {
+    await onPick(place.point, place.note);
     dispatch(placeUsed(place));
   }
   function pickResult(place: Place, note: string | undefined): void {
     const point = pointOf(place);
-    if (!place.needsPin) return pick({ point, note });
+    if (!place.needsPin) return void pick({ point, note });
     setPin({
       start: { ...point, text: AREAS.includes(place.kind) ? undefined : point.text },
       note,

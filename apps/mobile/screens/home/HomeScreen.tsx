@@ -43,8 +43,8 @@ export function HomeScreen(): ReactElement {
         visible={searching}
         title={TRIP_WORDS.ask.dropoff}
         onClose={() => setSearching(false)}
-        onPick={(point, note) => {
-          rideTo({ point, note }, here.place);
+        onPick={async (point, note) => {
+          await rideTo({ point, note }, here.place);
           setSearching(false);
         }}
       />
