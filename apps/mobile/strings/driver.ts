@@ -1,7 +1,7 @@
 import { formatMoney, LIMITS } from '@frp/core';
 import type { DriverStep, EarnedJob, OrderType, ParcelSize } from '@frp/core';
 import { formatDateTime, formatDistance } from './format';
-import { ORDER_TYPE_LABELS } from './orders';
+import { ORDER_TYPE_LABELS, ORDER_WORDS } from './orders';
 import { PAYMENT_LABELS, SIZE_LABELS } from './pricing';
 
 const STEP_LABELS: Record<DriverStep, string> = {
@@ -28,7 +28,7 @@ export const DRIVER_WORDS = {
   offlineCaption: 'Switch on to get job offers.',
   switching: 'One moment…',
   waitingTitle: 'Waiting for a job',
-  waitingBody: `Offers within ${LIMITS.driverRangeM / 1000} km appear here. Keep the app open.`,
+  waitingBody: `Keep the app open to get offers within ${LIMITS.driverRangeM / 1000} km.`,
   restingTitle: 'You are off duty',
   restingBody: 'Go online when you are ready to drive.',
   notLiveTitle: 'Connecting',
@@ -98,9 +98,10 @@ export const EARNINGS_WORDS = {
   total: 'All time',
   jobs: (count: number) => (count === 1 ? '1 job' : `${count} jobs`),
   unknown: '—',
-  jobTitle: ({ type, dropoff }: EarnedJob) =>
-    dropoff.text ? `${ORDER_TYPE_LABELS[type]} to ${dropoff.text}` : ORDER_TYPE_LABELS[type],
-  jobCaption: ({ completedAt, paymentMethod }: EarnedJob) =>
+  jobTitle: ({ type, earnedCentavos }: EarnedJob) =>
+    `${formatMoney(earnedCentavos)} · ${ORDER_TYPE_LABELS[type]}`,
+  jobCaption: ({ dropoff, completedAt, paymentMethod }: EarnedJob) =>
+    (dropoff.text && `${ORDER_WORDS.to(dropoff.text)}\n`) +
     `${formatDateTime(completedAt)} · ${PAYMENT_LABELS[paymentMethod]}`,
   emptyTitle: 'No completed jobs yet',
   emptyBody: 'Go online and finish a job to see it here.',

@@ -37,8 +37,7 @@ export const TRACKING_WORDS = {
   call: (name: string) => `Call ${name}`,
   cannotCall: (mobile: string) => `This device cannot place calls. The number is ${mobile}.`,
   chat: (name: string) => `Chat with ${name}`,
-  vehicle: (type: VehicleType, plate: string) =>
-    `${VEHICLE_LABELS[type]} · ${plate}`,
+  vehicle: (type: VehicleType, plate: string) => `${VEHICLE_LABELS[type]} · ${plate}`,
   total: { cash: 'Total, in cash', online: 'Total, online' },
   receipt: 'View receipt',
   cancel: 'Cancel order',
@@ -46,7 +45,6 @@ export const TRACKING_WORDS = {
   cancelBody: 'Cancelling now is free.',
   cancelConfirm: 'Yes, cancel',
   cancelKeep: 'Keep order',
-  tooLate: { trip: 'A driver has accepted it.', food: 'The restaurant has accepted it.' },
   cancelUnconfirmed:
     'We could not confirm the cancellation, so this order may still go ahead. Try again when you are connected.',
 } as const;

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, ListRow, toast, type IconName } from '@/components/ui';
 import { TRACKING_WORDS as WORDS } from '@/strings/tracking';
-import { space } from '@/theme';
+import { space, textRoom } from '@/theme';
 
 interface ContactRowProps {
   contact: Contact;
@@ -39,9 +39,18 @@ export function ContactRow({ contact, caption, icon, chatOrderId }: ContactRowPr
       )}
     </View>
   );
-  return <ListRow last icon={icon} title={name} subtitle={caption} trailing={buttons} />;
+  return (
+    <View style={styles.row}>
+      <View style={styles.person}>
+        <ListRow last icon={icon} title={name} subtitle={caption} />
+      </View>
+      {buttons}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.sm, marginLeft: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  person: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(140) },
+  buttons: { flexDirection: 'row', gap: space.sm, marginLeft: 'auto', marginVertical: space.sm },
 });

@@ -8,7 +8,7 @@ import { space } from '@/theme';
 function Stop({ icon, label, at }: { icon: IconName; label: string; at: Point }): ReactElement {
   return (
     <View style={styles.stop}>
-      <Icon name={icon} size={20} colour="primary" />
+      <Icon name={icon} size={20} colour={icon === 'flag' ? 'primary' : 'strong'} />
       <View style={styles.words}>
         <Text variant="caption">{label}</Text>
         <Text>{at.text}</Text>
@@ -21,7 +21,7 @@ export function Stops({ pickup, dropoff }: { pickup: Point; dropoff: Point }): R
   return (
     <View style={styles.stops}>
       <Stop icon="trip-origin" label={ORDER_WORDS.pickup} at={pickup} />
-      <Stop icon="place" label={ORDER_WORDS.dropoff} at={dropoff} />
+      <Stop icon="flag" label={ORDER_WORDS.dropoff} at={dropoff} />
     </View>
   );
 }

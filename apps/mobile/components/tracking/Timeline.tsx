@@ -17,6 +17,7 @@ export function Timeline({ order }: { order: Order }): ReactElement {
       {rows.map(({ status, at }, index) => {
         const time = at && formatTime(at);
         const failed = !isActive(status) && !isFulfilled(status);
+        const underWay = status === order.status && isActive(status);
         const next = rows[index + 1];
         return (
           <View
@@ -29,7 +30,10 @@ export function Timeline({ order }: { order: Order }): ReactElement {
             <View style={styles.track}>
               <View style={[styles.line, !!at && styles.done, index === 0 && styles.none]} />
               <View style={[styles.mark, !!at && styles.done, failed && styles.failed]}>
-                {!!at && <Icon name={failed ? 'close' : 'check'} size={14} colour="onPrimary" />}
+                {underWay && <View style={styles.dot} />}
+                {!!at && !underWay && (
+                  <Icon name={failed ? 'close' : 'check'} size={14} colour="onPrimary" />
+                )}
               </View>
               <View style={[styles.line, !!next?.at && styles.done, !next && styles.none]} />
             </View>
@@ -62,6 +66,7 @@ const styles = StyleSheet.create({
     borderColor: colours.border,
     borderRadius: radius.full,
   },
+  dot: { width: 8, height: 8, borderRadius: radius.full, backgroundColor: colours.onPrimary },
   done: { backgroundColor: colours.primary, borderColor: colours.primary },
   failed: { backgroundColor: colours.danger, borderColor: colours.danger },
   none: { backgroundColor: 'transparent' },

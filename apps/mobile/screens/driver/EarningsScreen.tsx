@@ -1,10 +1,10 @@
-import { formatMoney, type EarnedJob } from '@frp/core';
+import type { EarnedJob } from '@frp/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EarningsFigure } from '@/components/driver/EarningsFigure';
 import { orderIcon } from '@/components/orders/icons';
-import { ListRow, PagedList, Screen, Text } from '@/components/ui';
+import { ListRow, PagedList, Screen } from '@/components/ui';
 import { useEarnings } from '@/hooks/driver';
 import { useUser } from '@/hooks/session';
 import { EARNINGS_WORDS as WORDS } from '@/strings/driver';
@@ -18,11 +18,7 @@ function JobRow({ job }: { job: EarnedJob }): ReactElement {
       title={WORDS.jobTitle(job)}
       subtitle={WORDS.jobCaption(job)}
       onPress={() => router.push(`/driver/job/${job.orderId}`)}
-      trailing={
-        <Text variant="strong" colour="primary" style={styles.amount}>
-          {formatMoney(job.earnedCentavos)}
-        </Text>
-      }
+      chevron
     />
   );
 }
@@ -57,5 +53,4 @@ const styles = StyleSheet.create({
   list: { gap: 0 },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, marginBottom: space.md },
   figure: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-  amount: { marginLeft: space.md },
 });
