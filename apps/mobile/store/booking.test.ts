@@ -3,7 +3,8 @@ import { blankBooking, bookingReducer, endChosen, orderPlaced } from './booking'
 import { placeUsed, tripChanged } from './booking';
 
 const after = (...actions) => actions.reduce(bookingReducer, blankBooking);
-const dropAt = (point, note?) => endChosen({ type: 'ride', end: 'dropoff', place: { point, note } });
+const dropAt = (point, note?) =>
+  endChosen({ type: 'ride', end: 'dropoff', place: { point, note } });
 const noted = (note) => tripChanged({ type: 'ride', note });
 
 test('a place takes its line of the note with it, and leaves what the customer wrote', () => {

@@ -1,4 +1,10 @@
-import { formatMoney, type ParcelSize, type PaymentMethod, type Route, type VehicleType } from '@frp/core';
+import {
+  formatMoney,
+  type ParcelSize,
+  type PaymentMethod,
+  type Route,
+  type VehicleType,
+} from '@frp/core';
 import { formatDistance } from './format';
 import { VEHICLE_LABELS } from './orders';
 import { formatDuration, PAYMENT_LABELS } from './pricing';

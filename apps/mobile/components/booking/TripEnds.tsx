@@ -42,11 +42,7 @@ function EndRow({ trip, end, onChange }: TripEndsProps & { end: End }): ReactEle
         <Text variant="strong" colour={point ? 'strong' : 'secondary'}>
           {name}
         </Text>
-        {!!below && (
-          <Text variant="caption">
-            {below}
-          </Text>
-        )}
+        {!!below && <Text variant="caption">{below}</Text>}
       </View>
     </Touchable>
   );

@@ -20,7 +20,12 @@ interface TripMapProps {
   top: number;
 }
 
-const RouteMap = memo(function RouteMap({ pickup, dropoff, option, top }: TripMapProps): ReactElement {
+const RouteMap = memo(function RouteMap({
+  pickup,
+  dropoff,
+  option,
+  top,
+}: TripMapProps): ReactElement {
   const markers: MapMarker[] = [];
   if (pickup) markers.push({ ...pickup, id: 'pickup', kind: 'pickup' });
   if (dropoff) markers.push({ ...dropoff, id: 'dropoff', kind: 'dropoff' });
@@ -49,5 +54,9 @@ export function TripMap(props: TripMapProps & { pricing: boolean }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  map: { ...StyleSheet.absoluteFillObject, bottom: -radius.sheet, backgroundColor: mapColours.served },
+  map: {
+    ...StyleSheet.absoluteFillObject,
+    bottom: -radius.sheet,
+    backgroundColor: mapColours.served,
+  },
 });
