@@ -10,7 +10,8 @@ config.cacheVersion = serverAddress;
 const UNUSED_RULES = /^(validator|libphonenumber-js)(\/|$)/;
 
 config.resolver.resolveRequest = (context, name, platform) => {
-  if (platform !== 'web' && !context.dev && !serverAddress.startsWith('https://')) {
+  const forPhone = platform === 'android' || platform === 'ios';
+  if (forPhone && !context.dev && !serverAddress.startsWith('https://')) {
     throw new Error(
       `A release build needs an https:// address in EXPO_PUBLIC_API_URL, not "${serverAddress}".`,
     );

@@ -9,6 +9,7 @@ const PATH = '/me/addresses';
 export function useAddresses(): UseQueryResult<Address[]> {
   return useQuery({
     queryKey: KEY,
+    staleTime: 60_000,
     queryFn: async ({ signal }) => {
       const params = { limit: LIMITS.savedAddresses };
       return (await api.get<Page<Address>>(PATH, { params, signal })).items;

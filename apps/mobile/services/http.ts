@@ -6,6 +6,8 @@ import { toApiFailure } from './failure';
 export const http = axios.create({
   baseURL: API_URL,
   timeout: 12_000,
+  // There are no cookies, and looking for one delays every request in a browser.
+  withXSRFToken: false,
   transitional: { clarifyTimeoutError: true },
 });
 

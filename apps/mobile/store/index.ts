@@ -26,14 +26,17 @@ const rootReducer: Reducer<RootState> = (state, action) => {
   return next.session.user ? next : blank;
 };
 
-const persisted = persistReducer<RootState>(
-  { key: 'app', version: 1, storage: AsyncStorage, stateReconciler: autoMergeLevel2, timeout: 0 },
-  rootReducer,
-);
+const persistence = {
+  key: 'app',
+  version: 1,
+  storage: AsyncStorage,
+  stateReconciler: autoMergeLevel2,
+  timeout: 0,
+};
 
 export const createAppStore = (): AppStore =>
   configureStore({
-    reducer: persisted,
+    reducer: persistReducer<RootState>(persistence, rootReducer),
     middleware: (defaults) => defaults({ serializableCheck: { ignoredActions: [PERSIST] } }),
   });
 

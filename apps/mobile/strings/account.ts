@@ -1,4 +1,4 @@
-import type { UserStatus, VehicleType } from '@frp/core';
+import type { UserStatus } from '@frp/core';
 
 export const ACCOUNT = {
   name: 'Name',
@@ -6,7 +6,6 @@ export const ACCOUNT = {
   mobileExample: '917 123 4567',
   email: 'E-mail',
   vehicle: 'Vehicle',
-  vehicles: { motorbike: 'Motorbike', car: 'Car' } satisfies Record<VehicleType, string>,
   plate: 'Plate number',
   plateHint: 'No plate yet? Give the registration file number.',
 

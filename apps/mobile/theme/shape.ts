@@ -13,3 +13,5 @@ export const shadows = {
 
 /** Keeps the app phone-shaped on a tablet or in a wide browser window. */
 export const COLUMN = { flex: 1, width: '100%', maxWidth: 560, alignSelf: 'center' } as const;
+
+export const NO_FOCUS_RING = { outlineStyle: 'solid', outlineWidth: 0 } as const;

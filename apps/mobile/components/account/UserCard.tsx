@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Text } from '@/components/ui';
 import { ACCOUNT } from '@/strings/account';
+import { VEHICLE_LABELS } from '@/strings/orders';
 import { colours, space } from '@/theme';
 
 export function UserCard({ user }: { user: User }): ReactElement {
@@ -16,7 +17,7 @@ export function UserCard({ user }: { user: User }): ReactElement {
         <Text variant="secondary">{user.email}</Text>
         {user.vehicleType && (
           <Text variant="secondary">
-            {ACCOUNT.vehicles[user.vehicleType]} · {user.plate}
+            {VEHICLE_LABELS[user.vehicleType]} · {user.plate}
           </Text>
         )}
       </View>

@@ -4,6 +4,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { VEHICLE_ICONS } from '@/components/orders/icons';
 import { ChoiceTiles, FormField } from '@/components/ui';
 import { ACCOUNT } from '@/strings/account';
+import { VEHICLE_LABELS } from '@/strings/orders';
 
 export interface VehicleValues {
   vehicleType?: VehicleType;
@@ -12,7 +13,7 @@ export interface VehicleValues {
 
 const VEHICLES = VEHICLE_TYPES.map((value) => ({
   value,
-  label: ACCOUNT.vehicles[value],
+  label: VEHICLE_LABELS[value],
   icon: VEHICLE_ICONS[value],
 }));
 

@@ -15,7 +15,7 @@ export function FigureCard({ label, figure, caption, style }: FigureCardProps): 
   return (
     <Card style={[styles.card, style]}>
       <Text variant="secondary">{label}</Text>
-      <Text variant="hero" colour="primary">
+      <Text variant="hero" colour="primary" maxFontSizeMultiplier={1} style={styles.figure}>
         {figure}
       </Text>
       {!!caption && <Text variant="secondary">{caption}</Text>}
@@ -23,4 +23,8 @@ export function FigureCard({ label, figure, caption, style }: FigureCardProps): 
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.xs, backgroundColor: colours.page } });
+const styles = StyleSheet.create({
+  card: { gap: space.xs, backgroundColor: colours.page },
+  // Already twice the size of body text; any larger and an amount breaks in two.
+  figure: { fontSize: 32, lineHeight: 40 },
+});

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { colours, COLUMN } from '@/theme';
+import { colours, COLUMN, NO_FOCUS_RING } from '@/theme';
 
 export interface OverlayProps {
   visible: boolean;
@@ -33,6 +33,6 @@ export function Overlay({ visible, label, onClose, children }: OverlayProps): Re
 }
 
 const styles = StyleSheet.create({
-  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colours.scrim },
+  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colours.scrim, ...NO_FOCUS_RING },
   column: { ...COLUMN, pointerEvents: 'box-none' },
 });

@@ -2,7 +2,7 @@ import { useId, useState, type ReactElement, type ReactNode, type Ref } from 're
 import { StyleSheet, TextInput, View } from 'react-native';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
 import { COMMON } from '@/strings/common';
-import { colours, radius, space, type } from '@/theme';
+import { colours, NO_FOCUS_RING, radius, space, type } from '@/theme';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -114,8 +114,7 @@ const styles = StyleSheet.create({
     fontSize: type.body.fontSize,
     color: colours.strong,
     // The box shows the focus, in place of the browser's ring around the bare input.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...NO_FOCUS_RING,
   },
   multiline: { minHeight: 80, textAlignVertical: 'top' },
 });

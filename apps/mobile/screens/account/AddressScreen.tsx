@@ -7,6 +7,7 @@ import { Button, FormField, LoadingState, Screen, SubmitButton } from '@/compone
 import { useAddresses, useSaveAddress } from '@/hooks/addresses';
 import { payloadResolver, useSubmitForm } from '@/hooks/form';
 import { goBack } from '@/hooks/navigation';
+import { withNote } from '@/services/places';
 import { ADDRESSES } from '@/strings/account';
 import { COMMON } from '@/strings/common';
 
@@ -22,7 +23,7 @@ function AddressForm({ address }: { address?: Address }): ReactElement {
   const [place, setPlace] = useState<Point | undefined>(address);
 
   const pick = (point: Point, note?: string): void => {
-    const text = note ? `${note}, ${point.text}` : point.text;
+    const text = withNote(point, note);
     form.reset({ ...form.getValues(), ...point, text }, { keepDefaultValues: true });
     setPlace(point);
     setPicking(false);

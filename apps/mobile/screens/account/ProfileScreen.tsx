@@ -1,19 +1,20 @@
-import { formatMobile, ProfilePayload, type User } from '@frp/core';
+import { ProfilePayload, type User } from '@frp/core';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { ContactFields } from '@/components/account/ContactFields';
 import { EditGuard } from '@/components/account/EditGuard';
 import { VehicleFields } from '@/components/account/VehicleFields';
-import { MOBILE_INPUT, Notice, Screen, SubmitButton } from '@/components/ui';
+import { Notice, Screen, SubmitButton } from '@/components/ui';
 import { useSaveProfile } from '@/hooks/account';
 import { payloadResolver, useSubmitForm } from '@/hooks/form';
 import { useUser } from '@/hooks/session';
+import { typedMobile } from '@/services/typedMobile';
 import { ACCOUNT } from '@/strings/account';
 import { COMMON } from '@/strings/common';
 
 const valuesOf = ({ name, mobile, email, vehicleType, plate }: User): ProfilePayload => ({
   name,
-  mobile: formatMobile(mobile).slice(MOBILE_INPUT.prefix.length).trim(),
+  mobile: typedMobile(mobile),
   email,
   vehicleType,
   plate,

@@ -9,6 +9,7 @@ import { renderApp, signInAs } from '@/test/render';
 import { server } from '@/test/server';
 
 const press = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+const signInButton = () => screen.findByRole('button', { name: 'Sign in' });
 const stored = () => AsyncStorage.getItem('persist:app');
 
 async function open(url, details = {}, state?) {
@@ -20,8 +21,8 @@ describe('guards', () => {
   test.each(['/account', '/profile', '/driver', '/partner/account'])(
     'signed out, %s leads to Sign in',
     async (url) => {
-      const app = await renderApp(url);
-      expect(app.getPathname()).toBe('/sign-in');
+      await renderApp(url);
+      expect(await signInButton()).toBeOnTheScreen();
     },
   );
 
@@ -38,12 +39,12 @@ describe('guards', () => {
 
 describe('signing out', () => {
   test('clears the device even with no connection', async () => {
-    const app = await open('/account');
+    await open('/account');
     act(() => setOnline(false));
     expect(screen.getByText(COMMON.offlineBanner)).toBeOnTheScreen();
     press('Sign out');
     press('Sign out');
-    await waitFor(() => expect(app.getPathname()).toBe('/sign-in'));
+    expect(await signInButton()).toBeOnTheScreen();
     await waitFor(async () => expect(await stored()).not.toContain('Niño'));
     expect(device.keychain.size).toBe(0);
   });
@@ -60,8 +61,8 @@ describe('signing out', () => {
     const user = await signInAs();
     server.accessTokens.clear();
     server.refreshTokens.clear();
-    const app = await renderApp('/account', { user });
-    await waitFor(() => expect(app.getPathname()).toBe('/sign-in'));
+    await renderApp('/account', { user });
+    expect(await signInButton()).toBeOnTheScreen();
   });
 });
 
