@@ -1,5 +1,6 @@
 import type { OrderPayload, PaymentMethod, Point, QuoteOption } from '@frp/core';
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { endChosen, tripChanged } from '@/store/booking';
 import type { End, NotedPlace, TripType } from '@/store/booking';
@@ -8,6 +9,9 @@ import { useCurrentPlace, type CurrentPlace } from './useCurrentPlace';
 import { usePlaceOrder, type Placing } from './usePlaceOrder';
 
 type Details = Pick<OrderPayload, 'vehicleType' | 'parcelSize' | 'recipient' | 'description'>;
+
+/** The end being chosen. `onMap` opens the picker on that end's pin, to correct it. */
+type Picking = { end: End; onMap?: boolean } | undefined;
 
 export interface Trip extends Record<End, Point | undefined> {
   type: TripType;
@@ -19,6 +23,8 @@ export interface Trip extends Record<End, Point | undefined> {
   note: string;
   quoting: Quoting;
   placing: Placing;
+  picking: Picking;
+  setPicking: (picking: Picking) => void;
   choose: (end: End, place: NotedPlace) => Promise<void>;
   swap: () => void;
   setNote: (note: string) => void;
@@ -30,6 +36,7 @@ export function useTrip(type: TripType): Trip {
   const client = useQueryClient();
   const dispatch = useAppDispatch();
   const draft = useAppSelector((state) => state.booking[type]);
+  const [picking, setPicking] = useState<Picking>();
   const here = useCurrentPlace();
   const placing = usePlaceOrder(type);
   const sent = placing.unanswered?.attempt;
@@ -48,12 +55,15 @@ export function useTrip(type: TripType): Trip {
     note: draft.note,
     quoting,
     placing,
+    picking,
+    setPicking,
     async choose(end, place) {
       const [from, to] = end === 'pickup' ? [place.point, dropoff] : [pickup, place.point];
       await askAhead(client, from && to ? { type, pickup: from, dropoff: to } : null);
       const { lat, lng } = place.point;
       const follow = end === 'pickup' && lat === here.place?.lat && lng === here.place.lng;
       dispatch(endChosen({ type, end, place: follow && !place.note ? null : place }));
+      setPicking(undefined);
     },
     swap() {
       const from = draft.pickup ?? (pickup && { point: pickup });

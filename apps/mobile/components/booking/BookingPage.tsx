@@ -1,87 +1,33 @@
 import type { PaymentMethod, QuoteOption } from '@frp/core';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stops } from '@/components/orders/Stops';
-import { KnownPlaces } from '@/components/places/KnownPlaces';
 import { PlacePicker } from '@/components/places/PlacePicker';
-import { PaymentChoice } from '@/components/pricing/PaymentChoice';
-import { Button, KeyboardSafe, Notice, OfflineBanner, Sheet, Text } from '@/components/ui';
-import { useKnownPlaces } from '@/hooks/useKnownPlaces';
-import type { Trip } from '@/hooks/useTrip';
+import { Button, KeyboardSafe, OfflineBanner, Sheet, Text } from '@/components/ui';
 import { useAppSelector } from '@/store';
-import type { End } from '@/store/booking';
 import { BOOKING_WORDS, TRIP_WORDS } from '@/strings/booking';
-import { PLACE_WORDS } from '@/strings/places';
 import { BookButton } from './BookButton';
-import { DriverNote } from './DriverNote';
 import { MAP_HEADER_HEIGHT, MapHeader } from './MapHeader';
-import { PriceDetails } from './PriceDetails';
-import { QuoteProblem } from './QuoteProblem';
-import { TripEnds } from './TripEnds';
+import { TripForm, type TripFormProps } from './TripForm';
 import { TripMap } from './TripMap';
 
-const KNOWN_PLACES_SHOWN = 4;
 /** The sheet's share of a small screen. Below `CRAMPED`, as with a keyboard up, it takes all. */
 const SHEET_SHARE = 0.68;
 const CRAMPED = 480;
 
-interface BookingPageProps {
+interface BookingPageProps extends TripFormProps {
   title: string;
-  trip: Trip;
-  /** The chosen vehicle or size, once it has a price. */
-  option: QuoteOption | undefined;
-  tiles: ReactNode;
-  /** What the service asks for beyond the trip. */
-  children?: ReactNode;
   /** Fixed, so that the map holds still while the sheet's content changes. */
   sheetHeight: number;
   bookLabel: string;
   onBook: (option: QuoteOption, paymentMethod: PaymentMethod) => void;
 }
 
-type Picking = { end: End; onMap?: boolean };
-
-function TripForm(props: BookingPageProps & { onPick: (picking: Picking) => void }): ReactElement {
-  const { trip, option, tiles, children, onPick } = props;
-  const { pickup, dropoff, missing, here, quoting } = trip;
-  const known = useKnownPlaces(dropoff ?? pickup, KNOWN_PLACES_SHOWN);
-  return (
-    <>
-      <TripEnds trip={trip} onChange={(end) => onPick({ end })} />
-      {!pickup && here.status !== 'locating' && here.status !== 'ready' && (
-        <Notice tone="waiting" icon="location-off" message={PLACE_WORDS.location[here.status]} />
-      )}
-      {missing && known.count > 0 ? (
-        <KnownPlaces known={known} onPick={(place) => trip.choose(missing, place)} />
-      ) : (
-        <>
-          {quoting.failure ? (
-            <QuoteProblem
-              failure={quoting.failure}
-              onRetry={quoting.retry}
-              onChange={(end, onMap) => onPick({ end, onMap })}
-            />
-          ) : (
-            <>
-              {tiles}
-              <PriceDetails quoting={quoting} option={option} />
-            </>
-          )}
-          {children}
-          <PaymentChoice />
-          <DriverNote note={trip.note} onChange={trip.setNote} />
-        </>
-      )}
-    </>
-  );
-}
-
 /** A sheet over a map, with a footer that books: the frame of both the ride and the parcel. */
 export function BookingPage(props: BookingPageProps): ReactElement {
   const { title, trip, option, sheetHeight, bookLabel, onBook } = props;
-  const { pickup, dropoff, missing, quoting, placing } = trip;
-  const [picking, setPicking] = useState<Picking>();
+  const { pickup, dropoff, missing, quoting, placing, picking, setPicking } = trip;
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const room = window.height < CRAMPED ? window.height : window.height * SHEET_SHARE;
@@ -123,7 +69,7 @@ export function BookingPage(props: BookingPageProps): ReactElement {
             <Stops {...placing.unanswered.attempt} />
           </>
         ) : (
-          <TripForm {...props} onPick={setPicking} />
+          <TripForm {...props} />
         )}
       </Sheet>
       {picking && (
@@ -133,10 +79,7 @@ export function BookingPage(props: BookingPageProps): ReactElement {
           near={picking.end === 'dropoff' ? pickup : (pickup ?? dropoff)}
           pinAt={picking.onMap ? trip[picking.end] : undefined}
           onClose={() => setPicking(undefined)}
-          onPick={async (point, note) => {
-            await trip.choose(picking.end, { point, note });
-            setPicking(undefined);
-          }}
+          onPick={(point, note) => trip.choose(picking.end, { point, note })}
         />
       )}
     </KeyboardSafe>

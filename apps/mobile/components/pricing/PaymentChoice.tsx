@@ -1,5 +1,5 @@
 import { PAYMENT_METHODS, type PaymentMethod } from '@frp/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceTiles, Icon, Text, type IconName } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/store';
@@ -30,7 +30,7 @@ const TILES = PAYMENT_METHODS.map((value) => ({
 }));
 
 /** Cash or Online. The choice is remembered, and shared by every service. */
-export function PaymentChoice(): ReactElement {
+export const PaymentChoice = memo(function PaymentChoice(): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <ChoiceTiles
@@ -40,7 +40,7 @@ export function PaymentChoice(): ReactElement {
       onChange={(paymentMethod) => dispatch(choicesChanged({ paymentMethod }))}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   face: {
