@@ -21,7 +21,7 @@ export function RoleTabs({ tabs }: { tabs: readonly Tab[] }): ReactElement {
         tabBarActiveTintColor: colours.primary,
         tabBarInactiveTintColor: colours.secondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '500' },
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 4, borderTopColor: colours.border },
       }}
     >

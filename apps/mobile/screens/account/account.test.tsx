@@ -21,8 +21,8 @@ describe('guards', () => {
   test.each(['/account', '/profile', '/driver', '/partner/account'])(
     'signed out, %s leads to Sign in',
     async (url) => {
-      await renderApp(url);
-      expect(await signInButton()).toBeOnTheScreen();
+      const app = await renderApp(url);
+      expect(app.getPathname()).toBe('/sign-in');
     },
   );
 
@@ -34,6 +34,12 @@ describe('guards', () => {
   ])('a %s who opens %s lands on %s', async (role, url, home) => {
     const app = await open(url, { role });
     expect(app.getPathname()).toBe(home);
+  });
+
+  test("Back from a page opened by a link leads to the role's home", async () => {
+    const app = await open('/profile', { role: 'restaurant' });
+    press('Back');
+    await waitFor(() => expect(app.getPathname()).toBe('/partner'));
   });
 });
 

@@ -9,7 +9,7 @@ export function NotFoundScreen(): ReactElement {
       <EmptyState
         icon="explore"
         title={COMMON.notFoundTitle}
-        action={{ label: COMMON.goHome, onPress: () => router.replace('/') }}
+        action={{ label: COMMON.goHome, onPress: () => router.replace('/start') }}
       />
     </Screen>
   );

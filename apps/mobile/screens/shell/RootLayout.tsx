@@ -15,13 +15,14 @@ import { createQueryClient } from '@/services/queryClient';
 import { createAppStore } from '@/store';
 import { colours, COLUMN } from '@/theme';
 
-/** A closed route leads to the first open one, which is the role's home. */
+/** A closed route leads to the first open one, which is `start`. */
 function GuardedRoutes(): ReactElement {
   const { user } = useSession();
   return (
     <>
       {user && <SessionKeeper key={user.id} />}
       <PageStack>
+        <Stack.Screen name="start" options={{ animation: 'none' }} />
         <Stack.Protected guard={!user}>
           <Stack.Screen name="(auth)" />
         </Stack.Protected>
