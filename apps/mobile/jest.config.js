@@ -19,6 +19,6 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED.join('|')})/)`, '/core/dist/'],
 });
 
-const builds = { displayName: 'builds', rootDir: __dirname, roots: ['plugins'], transform: {} };
+const builds = { displayName: 'builds', rootDir: __dirname, roots: ['plugins'] };
 
 module.exports = { testTimeout: 120_000, projects: [project('ios'), project('android'), builds] };

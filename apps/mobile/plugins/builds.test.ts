@@ -1,8 +1,8 @@
-const { execFile } = require('node:child_process');
-const fs = require('node:fs');
-const os = require('node:os');
-const path = require('node:path');
-const { promisify } = require('node:util');
+import { execFile } from 'node:child_process';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
 
 const MOBILE = path.join(__dirname, '..');
 const MODULES = path.join(MOBILE, '../../node_modules');

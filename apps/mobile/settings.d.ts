@@ -1,0 +1,7 @@
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_API_URL?: string;
+    APP_ID?: string;
+    GOOGLE_MAPS_API_KEY?: string;
+  }
+}
