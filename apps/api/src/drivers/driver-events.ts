@@ -1,8 +1,6 @@
 import type { DriverPosition } from '@frp/core';
 import type { Position } from './schemas/driver.schema';
 
-export type { Position };
-
 /** Raised on every server, once the position is stored. */
 export const DRIVER_MOVED = 'driver.moved';
 export interface DriverMoved {

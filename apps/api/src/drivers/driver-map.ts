@@ -1,46 +1,29 @@
 import { LIMITS, type LatLng, type VehicleType } from '@frp/core';
-import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { EventEmitter2 } from '@nestjs/event-emitter';
-import { InjectModel } from '@nestjs/mongoose';
-import type { Model, mongo } from 'mongoose';
-import { ChangeFeed } from '../common/change-feed';
 import { Clock } from '../common/clock';
 import { DRIVER_MOVED, type DriverMoved } from './driver-events';
 import { PositionGrid, type Nearest } from './position-grid';
-import { DriverRecord, type Position } from './schemas/driver.schema';
+import type { DriverRecord, Position } from './schemas/driver.schema';
 
 /**
- * This server's picture of where the free drivers are, kept from the database. It only suggests:
- * the orders' unique index decides who gets an offer.
+ * This server's picture of where the drivers are, kept from the database. It only suggests: the
+ * orders' unique index decides who gets an offer.
  */
 @Injectable()
-export class DriverMap implements OnModuleInit, OnModuleDestroy {
-  private readonly drivers = new Map<string, DriverRecord>();
+export class DriverMap {
+  private readonly records = new Map<string, DriverRecord>();
+  private readonly positions = new Map<string, Position>();
   private readonly engaged = new Set<string>();
   private readonly free: Record<VehicleType, PositionGrid<Position>> = {
     motorbike: new PositionGrid(),
     car: new PositionGrid(),
   };
-  private readonly feed: ChangeFeed<DriverRecord>;
 
   constructor(
-    @InjectModel(DriverRecord.name) private readonly model: Model<DriverRecord>,
     private readonly clock: Clock,
     private readonly events: EventEmitter2,
-  ) {
-    this.feed = new ChangeFeed(model, {
-      load: () => this.load(),
-      apply: (change) => this.apply(change),
-    });
-  }
-
-  onModuleInit(): Promise<void> {
-    return this.feed.start();
-  }
-
-  onModuleDestroy(): Promise<void> {
-    return this.feed.stop();
-  }
+  ) {}
 
   /** The nearest driver in range who is online, approved, free and lately heard from. */
   nearest(
@@ -58,8 +41,12 @@ export class DriverMap implements OnModuleInit, OnModuleDestroy {
     });
   }
 
+  recordOf(driverId: string): DriverRecord | undefined {
+    return this.records.get(driverId);
+  }
+
   positionOf(driverId: string): Position | undefined {
-    return this.drivers.get(driverId)?.position;
+    return this.positions.get(driverId);
   }
 
   /** An engaged driver has a job or an open offer. */
@@ -69,48 +56,43 @@ export class DriverMap implements OnModuleInit, OnModuleDestroy {
     this.place(driverId);
   }
 
-  /** Shows this server's own write at once, ahead of the change stream. */
+  /** A position never replaces a later one, so it may come twice, or late, without harm. */
+  move(driverId: string, position: Position): void {
+    const known = this.positions.get(driverId);
+    if (!this.records.has(driverId) || (known && known.at.getTime() >= position.at.getTime()))
+      return;
+    this.positions.set(driverId, position);
+    this.place(driverId);
+    this.events.emit(DRIVER_MOVED, { driverId, position } satisfies DriverMoved);
+  }
+
   put(driver: DriverRecord): void {
-    const known = this.drivers.get(driver._id);
-    if (known && known.vehicleType !== driver.vehicleType) {
-      this.free[known.vehicleType].delete(driver._id);
-    }
-    this.drivers.set(driver._id, driver);
+    this.lift(driver._id);
+    this.records.set(driver._id, driver);
+    if (driver.position) this.move(driver._id, driver.position);
     this.place(driver._id);
   }
 
-  private place(id: string): void {
-    const driver = this.drivers.get(id);
-    if (!driver) return;
-    const grid = this.free[driver.vehicleType];
-    const isFree = driver.online && driver.approved && !this.engaged.has(id);
-    if (isFree && driver.position) grid.set(id, driver.position);
-    else grid.delete(id);
+  remove(driverId: string): void {
+    this.lift(driverId);
+    this.records.delete(driverId);
+    this.positions.delete(driverId);
   }
 
-  private remove(id: string): void {
-    const driver = this.drivers.get(id);
-    if (driver) this.free[driver.vehicleType].delete(id);
-    this.drivers.delete(id);
-  }
-
-  private async load(): Promise<void> {
-    const drivers = await this.model.find().readConcern('majority').lean();
-    for (const id of this.drivers.keys()) this.remove(id);
+  replaceAll(drivers: DriverRecord[]): void {
+    const kept = new Set(drivers.map(({ _id }) => _id));
+    for (const id of this.records.keys()) if (!kept.has(id)) this.remove(id);
     for (const driver of drivers) this.put(driver);
   }
 
-  private apply(change: mongo.ChangeStreamDocument<DriverRecord>): void {
-    if (change.operationType === 'insert') this.put(change.fullDocument);
-    if (change.operationType === 'delete') this.remove(change.documentKey._id);
-    if (change.operationType !== 'update') return;
+  private place(id: string): void {
+    const [driver, position] = [this.records.get(id), this.positions.get(id)];
+    const isFree = driver?.online && driver.approved && !this.engaged.has(id);
+    if (isFree && position) this.free[driver.vehicleType].set(id, position);
+    else this.lift(id);
+  }
 
-    const driverId = change.documentKey._id;
-    const known = this.drivers.get(driverId);
-    const fields = change.updateDescription.updatedFields;
-    if (known) this.put({ ...known, ...fields });
-    if (fields?.position) {
-      this.events.emit(DRIVER_MOVED, { driverId, position: fields.position } satisfies DriverMoved);
-    }
+  private lift(id: string): void {
+    for (const grid of Object.values(this.free)) grid.delete(id);
   }
 }

@@ -15,28 +15,10 @@ import { OnAccountChanged } from '../accounts/account-events';
 import { AccountsService } from '../accounts/accounts.service';
 import { Clock } from '../common/clock';
 import { Failure } from '../common/failure';
-import { nativeCollection } from '../common/native-collection';
 import { DRIVER_LEFT, toDriverPosition } from './driver-events';
 import { DriverMap } from './driver-map';
+import { PositionLog } from './position-log';
 import { DriverRecord, type Position } from './schemas/driver.schema';
-
-const toDriver = ({
-  _id,
-  vehicleType,
-  plate,
-  approved,
-  online,
-  position,
-}: DriverRecord): Driver => ({
-  userId: _id,
-  vehicleType,
-  plate,
-  approved,
-  online,
-  lat: position?.lat ?? null,
-  lng: position?.lng ?? null,
-  lastSeen: position?.at.toISOString() ?? null,
-});
 
 @Injectable()
 export class DriversService {
@@ -44,36 +26,26 @@ export class DriversService {
     @InjectModel(DriverRecord.name) private readonly model: Model<DriverRecord>,
     private readonly accounts: AccountsService,
     private readonly map: DriverMap,
+    private readonly log: PositionLog,
     private readonly clock: Clock,
     private readonly events: EventEmitter2,
   ) {}
 
   async get(userId: string): Promise<Driver> {
     const driver = await this.model.findById(userId).lean();
-    return toDriver(driver ?? (await this.save(await this.accounts.get(userId))));
+    return this.toDriver(driver ?? (await this.save(await this.accounts.get(userId))));
   }
 
   async setOnline(userId: string, { online, lat, lng }: OnlinePayload): Promise<Driver> {
     const position = this.positionFrom(lat, lng);
     const user = await this.accounts.get(userId);
     if (online && user.status !== 'active') throw new Failure('not_approved');
-    return toDriver(await this.save(user, { online, ...(position && { position }) }));
+    return this.toDriver(await this.save(user, { online, ...(position && { position }) }));
   }
 
-  async lastPosition(userId: string): Promise<DriverPosition | undefined> {
-    const driver = await this.model.findById(userId, 'position').lean();
-    return driver?.position && toDriverPosition(driver.position);
-  }
-
-  /** One write for many drivers. A position never replaces a later one. */
-  async savePositions(positions: Map<string, Position>): Promise<void> {
-    const writes = [...positions].map(([_id, position]) => ({
-      updateOne: {
-        filter: { _id, 'position.at': { $not: { $gt: position.at } } },
-        update: { $set: { position } },
-      },
-    }));
-    await nativeCollection(this.model).bulkWrite(writes, { ordered: false });
+  lastPosition(userId: string): DriverPosition | undefined {
+    const position = this.map.positionOf(userId);
+    return position && toDriverPosition(position);
   }
 
   @OnAccountChanged()
@@ -83,6 +55,13 @@ export class DriversService {
 
   async erase(userId: string): Promise<void> {
     await this.model.deleteOne({ _id: userId });
+    this.map.remove(userId);
+    await this.log.erase(userId);
+  }
+
+  private toDriver({ _id: userId, vehicleType, plate, approved, online }: DriverRecord): Driver {
+    const { lat = null, lng = null, at: lastSeen = null } = this.lastPosition(userId) ?? {};
+    return { userId, vehicleType, plate, approved, online, lat, lng, lastSeen };
   }
 
   private positionFrom(lat?: number, lng?: number): Position | undefined {
@@ -105,6 +84,7 @@ export class DriversService {
     const driver = await this.model
       .findByIdAndUpdate(user.id, { $set }, { upsert: true, new: true })
       .lean();
+    // Ahead of the change stream, so that this server's next answer already reflects it.
     this.map.put(driver);
     if (!driver.online) await this.events.emitAsync(DRIVER_LEFT, user.id);
     return driver;

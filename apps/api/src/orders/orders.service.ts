@@ -34,7 +34,7 @@ export class OrdersService {
     const record = await this.visibleTo(caller, id);
     const order = toOrder(record, caller);
     if (!record.active || !order.driver || !order.driverId) return order;
-    const location = await this.drivers.lastPosition(order.driverId);
+    const location = this.drivers.lastPosition(order.driverId);
     return { ...order, driver: { ...order.driver, location } };
   }
 

@@ -6,6 +6,7 @@ export const SOCKET_LIMITS = {
   frameBytes: 4096,
   burstFrames: 100,
   framesPerSecond: 10,
+  waitingFrames: 16,
   unsentBytes: 1024 * 1024,
   authWithinMs: 10_000,
   pingAfterMs: 25_000,
@@ -17,8 +18,11 @@ export class Connection {
   principal?: Principal;
   private heardAt: number;
   private pinged = false;
+  private closing = false;
   private allowance: number = SOCKET_LIMITS.burstFrames;
   private countedAt: number;
+  private waiting = 0;
+  private lastTurn: Promise<void> = Promise.resolve();
 
   constructor(
     private readonly socket: WebSocket,
@@ -35,6 +39,15 @@ export class Connection {
     this.allowance = Math.min(SOCKET_LIMITS.burstFrames, this.allowance + earned) - 1;
     this.countedAt = now;
     return this.allowance >= 0;
+  }
+
+  /** Runs `handle` after the frames before it, and stops reading while many wait. It must not throw. */
+  inTurn(handle: () => Promise<void>): void {
+    if (++this.waiting === SOCKET_LIMITS.waitingFrames) this.socket.pause();
+    this.lastTurn = this.lastTurn.then(async () => {
+      if (!this.closing) await handle();
+      if (--this.waiting === 0 && this.socket.isPaused) this.socket.resume();
+    });
   }
 
   /** Pings a quiet socket, and drops one that stays quiet. */
@@ -58,6 +71,7 @@ export class Connection {
   }
 
   close(code: number): void {
+    this.closing = true;
     this.socket.close(code);
   }
 

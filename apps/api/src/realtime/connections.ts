@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { SOCKET_UNAUTHENTICATED, type ServerEvents } from '@frp/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { WebSocket } from 'ws';
@@ -8,6 +9,7 @@ import { Sweeper } from '../common/sweeper';
 import { Connection } from './connection';
 
 const CHECK_EVERY_MS = 500;
+const CHECKS_PER_TURN = 500;
 
 /** This server's sockets, with a room for each user. */
 @Injectable()
@@ -25,12 +27,10 @@ export class Connections implements OnModuleInit {
     this.sweeper.every('sockets', CHECK_EVERY_MS, () => this.check());
   }
 
-  open(socket: WebSocket): void {
-    this.bySocket.set(socket, new Connection(socket));
-  }
-
-  of(socket: WebSocket): Connection | undefined {
-    return this.bySocket.get(socket);
+  open(socket: WebSocket): Connection {
+    const connection = new Connection(socket);
+    this.bySocket.set(socket, connection);
+    return connection;
   }
 
   forget(socket: WebSocket): void {
@@ -65,18 +65,21 @@ export class Connections implements OnModuleInit {
 
   /** Revocation is asked last, since only it needs the database. */
   private async check(): Promise<void> {
-    const [now, uptime] = [this.clock.now(), performance.now()];
+    const [now, uptime] = [this.clock.now().getTime(), performance.now()];
     for (const connection of this.bySocket.values()) {
       connection.checkAlive(uptime);
-      const expired = connection.principal && connection.principal.expiresAt <= now;
+      const expired = connection.principal && connection.principal.expiresAt.getTime() <= now;
       if (expired || connection.isLateToAuthenticate(uptime)) {
         connection.close(SOCKET_UNAUTHENTICATED);
       }
     }
+    let asked = 0;
     for (const connection of this.bySocket.values()) {
       if (connection.principal && (await this.tokens.revoked(connection.principal))) {
         connection.close(SOCKET_UNAUTHENTICATED);
       }
+      // The answers come from memory, so without this no frame would be read until the last.
+      if (++asked % CHECKS_PER_TURN === 0) await setImmediate();
     }
   }
 }

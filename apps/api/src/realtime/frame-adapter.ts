@@ -1,33 +1,10 @@
-import { isRecord } from '@frp/core';
-import type { INestApplicationContext } from '@nestjs/common';
 import { WsAdapter } from '@nestjs/platform-ws';
 import type { WebSocketServer } from 'ws';
 
-/** The one handler that every frame goes to, so that none escapes the rate limit or a reply. */
-export const ANY_FRAME = 'frame';
-
-export interface IncomingFrame {
-  event?: unknown;
-  data?: unknown;
-}
-
-function parse(text: string): IncomingFrame {
-  try {
-    const frame: unknown = JSON.parse(text);
-    return isRecord(frame) ? frame : {};
-  } catch {
-    return {};
-  }
-}
-
-/** Handles a socket's frames one at a time, in order, and stops reading while they wait. */
+/** Nest's `ws` adapter, leaving each socket's frames and errors to the gateway. */
 export class FrameAdapter extends WsAdapter {
-  constructor(app: INestApplicationContext) {
-    super(app, {
-      maxConcurrentMessages: 1,
-      messageParser: (raw) => ({ event: ANY_FRAME, data: parse((raw as Buffer).toString()) }),
-    });
-  }
+  /** Nest drops unknown frames uncounted, and builds a stream for each socket and each frame. */
+  override bindMessageHandlers(): void {}
 
   /** `ws` has already closed a socket that broke the protocol, and anyone could fill the log so. */
   override bindErrorHandler(server: WebSocketServer): WebSocketServer {

@@ -7,7 +7,6 @@ import {
   SOCKET_UNAUTHENTICATED,
 } from '@frp/core';
 import {
-  SubscribeMessage,
   WebSocketGateway,
   type OnGatewayConnection,
   type OnGatewayDisconnect,
@@ -24,12 +23,20 @@ import { DispatchService } from '../dispatch/dispatch.service';
 import { TrackingService } from '../tracking/tracking.service';
 import { SOCKET_LIMITS, type Connection } from './connection';
 import { Connections } from './connections';
-import { ANY_FRAME, type IncomingFrame } from './frame-adapter';
 
 const CLOSE_CODES: Partial<Record<Failure['code'], number>> = {
   unauthenticated: SOCKET_UNAUTHENTICATED,
   too_fast: SOCKET_TOO_FAST,
 };
+
+function parse(text: Buffer): Record<string, unknown> {
+  try {
+    const frame: unknown = JSON.parse(text.toString());
+    return isRecord(frame) ? frame : {};
+  } catch {
+    return {};
+  }
+}
 
 function driverIdOf({ id, role }: Principal): string {
   if (role !== 'driver') throw new Failure('forbidden');
@@ -49,17 +56,18 @@ export class RealtimeGateway implements OnGatewayConnection, OnGatewayDisconnect
   ) {}
 
   handleConnection(socket: WebSocket): void {
-    this.connections.open(socket);
+    const connection = this.connections.open(socket);
+    socket.on('message', (text: Buffer) =>
+      connection.inTurn(() => this.receive(socket, connection, text)),
+    );
   }
 
   handleDisconnect(socket: WebSocket): void {
     this.connections.forget(socket);
   }
 
-  @SubscribeMessage(ANY_FRAME)
-  async receive(socket: WebSocket, { event, data }: IncomingFrame): Promise<void> {
-    const connection = this.connections.of(socket);
-    if (!connection) return;
+  private async receive(socket: WebSocket, connection: Connection, text: Buffer): Promise<void> {
+    const { event, data } = parse(text);
     try {
       if (!connection.admitFrame() && this.settings.rateLimits) throw new Failure('too_fast');
       if (event === 'auth') await this.authenticate(socket, connection, data);

@@ -6,7 +6,6 @@ export interface Position extends LatLng {
   at: Date;
 }
 
-/** Indexed by id alone: every ping rewrites it, and nearness is answered by the driver map. */
 @Schema({ collection: 'drivers', versionKey: false })
 export class DriverRecord {
   /** The user's id. */
@@ -15,6 +14,7 @@ export class DriverRecord {
   @Prop(String) plate!: string;
   @Prop(Boolean) approved!: boolean;
   @Prop({ type: Boolean, default: false }) online!: boolean;
+  /** Up to a minute behind the latest ping. */
   @Prop({ type: Object }) position?: Position;
 }
 
