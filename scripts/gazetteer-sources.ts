@@ -18,6 +18,7 @@ export interface Located extends LatLng {
 
 export interface Municipality {
   name: string;
+  independent: boolean;
   /** Proper names by their keys. */
   barangays: Map<string, string>;
 }
@@ -104,6 +105,7 @@ export function provinces(): Province[] {
       .flatMap((code) => getMunicipalitiesByProvince(code))
       .map((town) => ({
         name: town.name,
+        independent: town.provinceCode !== psgcCode,
         barangays: new Map(
           getBarangaysByMunicipality(town.psgcCode).map(({ name: official }) => {
             // Some cities number theirs: "Bgy. 37 - Bitano (Pob.)".

@@ -35,6 +35,11 @@ function spokenName(official: string): string {
   return PROVINCE_NAMES.some((name) => name.startsWith(`${short} `)) ? official : short;
 }
 
+function fameOf({ name, independent }: Municipality): number {
+  if (independent) return FAME.national;
+  return name.includes('City') ? FAME.citywide : FAME.local;
+}
+
 function middle(points: readonly LatLng[]): LatLng | undefined {
   const mean = (axis: keyof LatLng): number =>
     points.reduce((sum, point) => sum + point[axis], 0) / points.length;
@@ -82,7 +87,7 @@ export function settle(province: Province): Settled {
       lat,
       lng,
       needsPin: true,
-      fame: town.name.includes('City') ? FAME.national : FAME.local,
+      fame: fameOf(town),
       town: label,
       aliases: row && row.key !== nameKey(name) ? [row.name] : undefined,
     };
@@ -116,7 +121,16 @@ export function provinceEntries(provinces: readonly Settled[]): Entry[] {
     if (!at || name === CAPITAL_REGION.name) return [];
     const { lat, lng } = at;
     return [
-      { name, area: 'Province', kind: 'town', lat, lng, needsPin: true, fame: FAME.citywide },
+      {
+        name,
+        area: 'Province',
+        region: true,
+        kind: 'town',
+        lat,
+        lng,
+        needsPin: true,
+        fame: FAME.citywide,
+      },
     ];
   });
 }

@@ -31,6 +31,7 @@ function toEntry({ district, town, checked, wide = false, ...known }: Landmark):
     ...known,
     area: addressOf(district, town),
     needsPin: isLine || isTown || wide || !checked,
+    region: isTown && wide,
     provisional: isLine || (!isTown && !checked),
     town: isLine || isTown ? undefined : town,
   };

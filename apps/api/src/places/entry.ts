@@ -12,6 +12,8 @@ export interface Entry extends Place {
   chain?: string;
   /** The town as it ends an address. Set on whatever gives its surroundings their town. */
   town?: string;
+  /** A province or the like, which no single point on a map stands for. */
+  region?: boolean;
   /** No map has confirmed the position, so an imported place of this name replaces it. */
   provisional?: boolean;
   /** A street's points in the import's point file: the first, and one past the last. */

@@ -4,7 +4,7 @@ import { PointIndex, type Box } from './point-index';
 
 /** By fame: the zoom at which the map first names a place. */
 const FIRST_ZOOM: Partial<Record<PlaceKind, readonly number[]>> = {
-  town: [11, 10, 8, 6],
+  town: [11, 10, 8, 5],
   district: [14, 14, 13, 12],
 };
 const SPOT_FIRST_ZOOM = [17, 16, 14, 13];
@@ -19,7 +19,7 @@ export class Labels {
   private readonly layers: { zoom: number; index: PointIndex<Entry> }[];
 
   constructor(all: readonly Entry[]) {
-    const entries = all.filter(({ kind }) => kind !== 'street');
+    const entries = all.filter(({ kind, region }) => kind !== 'street' && !region);
     this.layers = [...new Set(entries.map(firstZoom))]
       .sort((a, b) => a - b)
       .map((zoom) => ({

@@ -24,8 +24,9 @@ export class PointIndex<T extends LatLng> {
     return this.around(to, withinM, 1)[0];
   }
 
+  /** The items inside the box, in the order that they were given. */
   within(box: Box): T[] {
-    return this.pick(this.tree.range(...box));
+    return this.pick(this.tree.range(...box).sort((a, b) => a - b));
   }
 
   private pick(ids: number[]): T[] {
