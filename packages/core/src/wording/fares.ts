@@ -5,7 +5,6 @@ export const FARE_WORDS = {
     `A city's id is up to ${max} lower-case letters, digits and hyphens, like metro-manila.`,
   notTimeZone: `This is not a time zone. Use a name like ${COUNTRY.timeZone}.`,
   speedUnreadable: 'Type a speed in km/h, such as 21 or 18.5.',
-  cityExists: 'A city with this id already exists. Open it to edit it, or choose another name.',
 } as const;
 
 const spot = ([lng = 0, lat = 0]: readonly number[]): string =>
