@@ -28,6 +28,7 @@ export function usePin(start: PinStart): Pin {
   return {
     spot: current && { ...current, text: landmark ?? current.text },
     position,
-    move: setPosition,
+    // A map that is only resized reports the same spot again.
+    move: (to) => setPosition((from) => (straightLineM(from, to) === 0 ? from : to)),
   };
 }

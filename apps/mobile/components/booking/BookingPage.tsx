@@ -7,6 +7,7 @@ import { PlacePicker } from '@/components/places/PlacePicker';
 import { Button, KeyboardSafe, OfflineBanner, Sheet, Text } from '@/components/ui';
 import { useAppSelector } from '@/store';
 import { BOOKING_WORDS, TRIP_WORDS } from '@/strings/booking';
+import { textRoom } from '@/theme';
 import { BookButton } from './BookButton';
 import { MAP_HEADER_HEIGHT, MapHeader } from './MapHeader';
 import { TripForm, type TripFormProps } from './TripForm';
@@ -31,7 +32,7 @@ export function BookingPage(props: BookingPageProps): ReactElement {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const room = window.height < CRAMPED ? window.height : window.height * SHEET_SHARE;
-  const height = Math.min(sheetHeight * window.fontScale + insets.bottom, room);
+  const height = textRoom(Math.min(sheetHeight + insets.bottom, room));
 
   const method = useAppSelector((state) => state.booking.paymentMethod);
 

@@ -1,12 +1,12 @@
 import type { LatLng, Point } from '@frp/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppMap } from '@/components/map/AppMap';
 import { Button, IconButton, Screen, Text } from '@/components/ui';
 import { usePin, type PinStart } from '@/hooks/usePin';
 import { plainPoint, splitLabel } from '@/services/places';
 import { PLACE_WORDS as WORDS } from '@/strings/places';
-import { colours, radius, space } from '@/theme';
+import { colours, radius, space, textRoom } from '@/theme';
 import { SaveButton } from './SavePlace';
 
 const STREET_ZOOM = 17;
@@ -32,14 +32,16 @@ export function PinStep(props: PinStepProps): ReactElement {
   const footer = (
     <>
       <View style={styles.label}>
-        <View role="status" aria-live="polite" style={styles.words}>
-          <Text variant="strong" colour={spot ? 'strong' : 'secondary'}>
-            {name}
-          </Text>
-          <Text variant="secondary" colour={outside ? 'danger' : 'secondary'}>
-            {outside ? WORDS.pinNotServed : area || ' '}
-          </Text>
-        </View>
+        <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.lines}>
+          <View role="status" aria-live="polite">
+            <Text variant="strong" colour={spot ? 'strong' : 'secondary'}>
+              {name}
+            </Text>
+            <Text variant="secondary" colour={outside ? 'danger' : 'secondary'}>
+              {outside ? WORDS.pinNotServed : area}
+            </Text>
+          </View>
+        </ScrollView>
         {point && <SaveButton place={{ point }} onSave={() => onSave(point)} />}
       </View>
       <Button
@@ -91,6 +93,8 @@ const styles = StyleSheet.create({
     backgroundColor: colours.strong,
   },
   locate: { position: 'absolute', right: space.lg, bottom: space.xxl },
-  label: { flexDirection: 'row', alignItems: 'center', marginBottom: space.xs },
-  words: { flex: 1 },
+  label: { flexDirection: 'row', alignItems: 'center' },
+  // Fixed: a label that resized the map would move the pin, and so ask for another label.
+  words: { flex: 1, height: textRoom(64) },
+  lines: { flexGrow: 1, justifyContent: 'center' },
 });

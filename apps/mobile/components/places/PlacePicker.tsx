@@ -63,7 +63,11 @@ function OpenPicker(props: Omit<PlacePickerProps, 'visible'>): ReactElement {
     const { lat, lng } = near ?? COUNTRY.centre;
     setPin({ start: { lat, lng } });
   }
-  const back = pin ? () => setPin(undefined) : onClose;
+  function back(): void {
+    if (saving) setSaving(undefined);
+    else if (pin) setPin(undefined);
+    else onClose();
+  }
 
   const header = (
     <>
@@ -103,33 +107,43 @@ function OpenPicker(props: Omit<PlacePickerProps, 'visible'>): ReactElement {
     </View>
   );
 
-  return (
-    <Overlay visible label={title} onClose={back}>
-      {pin ? (
+  function step(): ReactElement {
+    if (saving) return <SavePlace place={saving} onClose={back} />;
+    if (pin) {
+      return (
         <PinStep
           title={title}
           start={pin.start}
           here={here.place}
           onConfirm={(point) => pick({ point, note: pin.note })}
-          onSave={(point) => setSaving({ point, note: pin.note })}
+          onSave={(point) => {
+            setPin({ ...pin, start: point });
+            setSaving({ point, note: pin.note });
+          }}
           onBack={back}
         />
-      ) : (
-        <Screen header={header} contentStyle={styles.list}>
-          {typed.trim() === '' ? (
-            shortcuts
-          ) : (
-            <SearchResults
-              typed={typed.trim()}
-              near={near}
-              onPick={pickResult}
-              onSave={setSaving}
-              onUseMap={openMap}
-            />
-          )}
-        </Screen>
-      )}
-      {saving && <SavePlace place={saving} onClose={() => setSaving(undefined)} />}
+      );
+    }
+    return (
+      <Screen header={header} contentStyle={styles.list}>
+        {typed.trim() === '' ? (
+          shortcuts
+        ) : (
+          <SearchResults
+            typed={typed.trim()}
+            near={near}
+            onPick={pickResult}
+            onSave={setSaving}
+            onUseMap={openMap}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Overlay visible label={title} onClose={back}>
+      {step()}
     </Overlay>
   );
 }

@@ -1,7 +1,7 @@
 import { AddressPayload } from '@frp/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, FormField, Icon, IconButton, ModalSheet, SubmitButton, Text } from '@/components/ui';
+import { Chip, FormField, Icon, IconButton, ListRow, Screen, SubmitButton } from '@/components/ui';
 import { useAddresses, useSaveAddress } from '@/hooks/addresses';
 import { payloadResolver, useSubmitForm } from '@/hooks/form';
 import { isSameSpot, splitLabel, withNote } from '@/services/places';
@@ -49,13 +49,12 @@ export function SavePlace({ place: { point, note }, onClose }: SavePlaceProps): 
     (address) => mutateAsync(address).then(onClose),
   );
   return (
-    <ModalSheet
-      visible
+    <Screen
       title={WORDS.saveTitle}
-      onClose={onClose}
+      onBack={onClose}
       footer={<SubmitButton form={form} label={WORDS.saveAction} />}
     >
-      <Text variant="secondary">{text}</Text>
+      <ListRow icon="place" title={splitLabel(text).name} subtitle={splitLabel(text).area} />
       <FormField
         control={form.control}
         name="label"
@@ -72,7 +71,7 @@ export function SavePlace({ place: { point, note }, onClose }: SavePlaceProps): 
           />
         ))}
       </View>
-    </ModalSheet>
+    </Screen>
   );
 }
 
