@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { JobOfferCard } from '@/components/driver/JobOfferCard';
 import { useDriver } from '@/hooks/driver';
@@ -17,14 +17,15 @@ function OnDuty(): null {
 /** Opens a job once: when it is won, or when the app starts with it. The driver may then leave. */
 function useOpenJob(jobId: string | undefined): void {
   const pathname = usePathname();
+  // Anywhere else, a redirect to the driver's home is still to come and would close the job.
+  const arrived = ['driver', '(shared)'].includes(useSegments()[0]);
   const opened = useRef<string>(undefined);
   useEffect(() => {
-    // From the root, the redirect to the driver's home has to finish first.
-    if (jobId === opened.current || pathname === '/') return;
+    if (jobId === opened.current || !arrived) return;
     opened.current = jobId;
     if (!jobId || pathname.endsWith(jobId)) return;
     router.navigate(`/driver/job/${jobId}`);
-  }, [jobId, pathname]);
+  }, [jobId, pathname, arrived]);
 }
 
 /** A driver's work goes on, and offers appear, whichever screen is open. */

@@ -25,8 +25,9 @@ function Waiting({ online }: { online: boolean }): ReactElement {
   return <EmptyState icon="radar" title={WORDS.waitingTitle} message={WORDS.waitingBody} />;
 }
 
-function Duty({ hasJob }: { hasJob: boolean }): ReactElement {
+function Duty({ hasJob }: { hasJob: boolean }): ReactElement | null {
   const { data: driver, error, refetch } = useDriver();
+  if (!driver && hasJob) return null;
   if (!driver) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
   return (
     <>
