@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import FlashMessage, { showMessage, type MessageComponentProps } from 'react-native-flash-message';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+  type MessageComponentProps,
+  type MessageOptions,
+} from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radius, shadows, space } from '@/theme';
 import { Icon } from './Icon';
@@ -16,15 +21,25 @@ export function toast(message: string, kind: ToastKind = 'success'): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-function ToastCard({ message: { message, type } }: MessageComponentProps): ReactElement {
+function ToastCard({ message: shown }: MessageComponentProps): ReactElement {
+  // The library passes on all that was shown, though its type lists less.
+  const { message, type, onPress } = shown as MessageOptions;
   const marginTop = useSafeAreaInsets().top + space.sm;
+  const open = (): void => {
+    hideMessage();
+    onPress?.();
+  };
   return (
-    <View role="alert" style={[styles.toast, type === 'danger' && styles.danger, { marginTop }]}>
+    <Pressable
+      role="alert"
+      onPress={open}
+      style={[styles.toast, type === 'danger' && styles.danger, { marginTop }]}
+    >
       <Icon name={type === 'success' ? 'check-circle' : 'info-outline'} colour="onPrimary" />
       <Text variant="label" colour="onPrimary" style={styles.text}>
         {message}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 
