@@ -1,9 +1,14 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import glyphs from '@/assets/icons.json';
+import font from '@/assets/icons.ttf';
 import { colours, type Colour } from '@/theme';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+/** The Material icons in use. After writing a new name, run `npm run icons`. */
+export type IconName = keyof typeof glyphs;
+
+const Glyph = createIconSet(glyphs, 'icons', font);
 
 interface IconProps {
   name: IconName;
@@ -17,7 +22,7 @@ interface IconProps {
 export function Icon({ name, size = 24, colour = 'strong', ink }: IconProps): ReactElement {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialIcons name={name} size={size} color={ink ?? colours[colour]} />
+      <Glyph name={name} size={size} color={ink ?? colours[colour]} />
     </View>
   );
 }
