@@ -31,3 +31,14 @@ export class Batches<Item, Outcome = void> {
     return { items, outcome };
   }
 }
+
+/** Looks rows up by id, with one query for all who ask at once. Each query starts after its askers. */
+export function batchedLookup<Row>(
+  read: (ids: string[]) => Promise<Row[]>,
+  idOf: (row: Row) => string,
+): (id: string) => Promise<Row | undefined> {
+  const reads = new Batches<string, Map<string, Row>>(
+    async (ids) => new Map((await read(ids)).map((row) => [idOf(row), row])),
+  );
+  return async (id) => (await reads.add(id)).get(id);
+}

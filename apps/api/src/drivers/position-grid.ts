@@ -1,7 +1,8 @@
 import { straightLineM, type LatLng } from '@frp/core';
 
 const CELL_DEGREES = 0.02;
-const CELL_HEIGHT_M = CELL_DEGREES * 111_000;
+/** Rounded down, so that what is worked out from it is never more than the true distance. */
+const METRES_PER_DEGREE = 111_000;
 const COLUMNS = 360 / CELL_DEGREES;
 
 export interface Nearest<P> {
@@ -41,13 +42,16 @@ export class PositionGrid<P extends LatLng> {
     suits: (id: string, position: P) => boolean,
   ): Nearest<P> | undefined {
     const centre = cellOf(to);
-    const cellWidthM = CELL_HEIGHT_M * Math.max(0.1, Math.cos((to.lat * Math.PI) / 180));
+    const cellWidthM =
+      CELL_DEGREES * METRES_PER_DEGREE * Math.max(0.1, Math.cos((to.lat * Math.PI) / 180));
     let best: Nearest<P> | undefined;
     for (let ring = 0; (ring - 1) * cellWidthM <= (best?.distanceM ?? withinM); ring++) {
       for (let row = -ring; row <= ring; row++) {
         const stride = Math.abs(row) === ring ? 1 : 2 * ring;
         for (let column = -ring; column <= ring; column += stride) {
           this.cells.get(centre + row * COLUMNS + column)?.forEach((position, id) => {
+            const northSouthM = Math.abs(position.lat - to.lat) * METRES_PER_DEGREE;
+            if (northSouthM > (best?.distanceM ?? withinM)) return;
             const distanceM = straightLineM(to, position);
             const nearer = best ? distanceM < best.distanceM : distanceM <= withinM;
             if (nearer && suits(id, position)) best = { id, position, distanceM };

@@ -2,9 +2,9 @@ import { ORDER_WORDS, type Order, type OrderPayload } from '@frp/core';
 import { Injectable } from '@nestjs/common';
 import { AccountsService } from '../accounts/accounts.service';
 import type { Principal } from '../common/access';
+import { batchedLookup } from '../common/batches';
 import { Clock } from '../common/clock';
 import { Failure } from '../common/failure';
-import { isDuplicateKey } from '../common/faults';
 import { PaymentsService } from '../payments/payments.service';
 import { QuotesService } from '../quotes/quotes.service';
 import { draftOrder } from './order-draft';
@@ -15,6 +15,11 @@ import type { OrderRecord } from './schemas/order.schema';
 /** Turns a quote into an order, once, however often it is asked. */
 @Injectable()
 export class BookingService {
+  private readonly findAccount = batchedLookup(
+    (ids) => this.accounts.getMany(ids),
+    (user) => user.id,
+  );
+
   constructor(
     private readonly store: OrderStore,
     private readonly quotes: QuotesService,
@@ -28,20 +33,20 @@ export class BookingService {
     try {
       return toOrder(await this.create(caller.id, payload), caller);
     } catch (error) {
-      const duplicate = isDuplicateKey(error);
-      if (!duplicate && !(error instanceof Failure)) throw error;
+      if (!(error instanceof Failure)) throw error;
       const booked = await this.alreadyBooked(caller.id, payload);
       if (booked) return toOrder(await this.store.change(booked, () => undefined), caller);
-      throw duplicate ? new Failure('ride_in_progress') : error;
+      throw error;
     }
   }
 
   private async create(customerId: string, payload: OrderPayload): Promise<OrderRecord> {
-    const [quote, { name, mobile, status }] = await Promise.all([
+    const [quote, customer] = await Promise.all([
       this.quotes.bookable(customerId, payload.quoteId),
-      this.accounts.get(customerId),
+      this.findAccount(customerId),
     ]);
-    if (status !== 'active') throw new Failure('account_blocked');
+    if (customer?.status !== 'active') throw new Failure('account_blocked');
+    const { name, mobile } = customer;
     const restaurant = quote.restaurant && {
       name: quote.restaurant.name,
       mobile: (await this.accounts.get(quote.restaurant.ownerId)).mobile,
@@ -54,7 +59,7 @@ export class BookingService {
       await this.checkWorthHolding(order, payload);
       await this.payments.authorise(order._id, order.totalCentavos, quote.expiresAt);
     }
-    await this.store.insert(order);
+    if (!(await this.store.insert(order))) throw new Failure('ride_in_progress');
     return order;
   }
 

@@ -1,8 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { InjectModel } from '@nestjs/mongoose';
 import type { Model, mongo } from 'mongoose';
+import { Batches } from '../common/batches';
 import { Clock } from '../common/clock';
 import { Failure } from '../common/failure';
+import { isDuplicateKey } from '../common/faults';
 import { nativeCollection } from '../common/native-collection';
 import type { Change } from './order-changes';
 import { ORDER_MODEL, type OrderRecord } from './schemas/order.schema';
@@ -22,6 +24,7 @@ function toUpdate(change: Change): mongo.UpdateFilter<OrderRecord> {
 @Injectable()
 export class OrderStore {
   readonly orders: mongo.Collection<OrderRecord>;
+  private readonly inserts = new Batches((orders: OrderRecord[]) => this.insertAll(orders));
 
   constructor(
     @InjectModel(ORDER_MODEL) model: Model<OrderRecord>,
@@ -36,8 +39,9 @@ export class OrderStore {
     return order;
   }
 
-  async insert(order: OrderRecord): Promise<void> {
-    await this.orders.insertOne(order);
+  /** False if a unique index refuses it. */
+  async insert(order: OrderRecord): Promise<boolean> {
+    return !(await this.inserts.add(order)).has(order);
   }
 
   /**
@@ -56,6 +60,19 @@ export class OrderStore {
         { returnDocument: 'after' },
       );
       if (changed) return changed;
+    }
+  }
+
+  /** One majority write for all the bookings of a moment. Gives those refused as duplicates. */
+  private async insertAll(orders: OrderRecord[]): Promise<Set<OrderRecord | undefined>> {
+    try {
+      await this.orders.insertMany(orders, { ordered: false });
+      return new Set();
+    } catch (error) {
+      if (!isDuplicateKey(error)) throw error;
+      const refusals = [(error as mongo.MongoBulkWriteError).writeErrors].flat();
+      if (refusals.some(({ code }) => code !== error.code)) throw error;
+      return new Set(refusals.map(({ index }) => orders[index]));
     }
   }
 }

@@ -2,6 +2,7 @@ import { LIMITS, type Quote, type QuotePayload } from '@frp/core';
 import { Injectable } from '@nestjs/common';
 import { InjectModel } from '@nestjs/mongoose';
 import { Types, type Model } from 'mongoose';
+import { batchedLookup, Batches } from '../common/batches';
 import { Clock } from '../common/clock';
 import { Failure } from '../common/failure';
 import { nativeCollection } from '../common/native-collection';
@@ -14,6 +15,17 @@ export type StoredQuote = QuoteRecord;
 
 @Injectable()
 export class QuotesService {
+  private readonly inserts = new Batches<QuoteRecord, unknown>((quotes) =>
+    nativeCollection(this.model).insertMany(quotes),
+  );
+  private readonly find = batchedLookup(
+    (ids) =>
+      nativeCollection(this.model)
+        .find({ _id: { $in: ids } })
+        .toArray(),
+    (quote) => quote._id,
+  );
+
   constructor(
     @InjectModel(QuoteRecord.name) private readonly model: Model<QuoteRecord>,
     private readonly pricer: QuotePricer,
@@ -26,7 +38,7 @@ export class QuotesService {
     const priced = await this.price(payload);
     const id = new Types.ObjectId().toHexString();
     const expiresAt = this.clock.after(LIMITS.quoteValidS);
-    await nativeCollection(this.model).insertOne({ _id: id, customerId, expiresAt, ...priced });
+    await this.inserts.add({ _id: id, customerId, expiresAt, ...priced });
     const { city, options, items } = priced;
     const validForS = LIMITS.quoteValidS;
     return { id, city, expiresAt: expiresAt.toISOString(), validForS, options, items };
@@ -34,7 +46,7 @@ export class QuotesService {
 
   /** The customer's own quote, if it is still good and its food can still be had at those prices. */
   async bookable(customerId: string, id: string): Promise<StoredQuote> {
-    const quote = await nativeCollection(this.model).findOne({ _id: id });
+    const quote = await this.find(id);
     if (quote?.customerId !== customerId) throw Failure.onField('not_found', 'quoteId');
     if (this.clock.now() > quote.expiresAt) throw new Failure('quote_expired');
     if (quote.restaurant && quote.items) {
