@@ -1,7 +1,7 @@
 // Takes the pictures in docs/images: npx tsx scripts/screenshots.ts METRO-MANILA.osm.pbf
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import sharp, { type Sharp } from 'sharp';
 import { ROOT, task } from './commands';
 import { button, withDemo, type Demo } from './demo-phone';
@@ -18,7 +18,7 @@ const CORNERS = Buffer.from(
 );
 
 const keep = (image: Sharp, name: string): Promise<unknown> =>
-  image.png({ palette: true, dither: 0 }).toFile(path.join(FOLDER, `${name}.png`));
+  image.png({ colours: 96, dither: 0 }).toFile(path.join(FOLDER, `${name}.png`));
 
 async function capture(page: Page, name?: string): Promise<Buffer> {
   await page.waitForTimeout(MAP_DRAWN_MS);
@@ -50,6 +50,12 @@ async function photograph({ url, openPhone, asAdmin }: Demo): Promise<void> {
 
   await button(page, /^Parcel$/).click();
   await button(page, /^Home/).click();
+  await page.getByRole('radio', { name: /^Document, ₱/ }).waitFor();
+  // The simulated drivers take a while to come online.
+  await expect(async () => {
+    await page.reload();
+    await page.getByRole('radio', { name: /^Document.*Pickup in/ }).waitFor({ timeout: 5000 });
+  }).toPass({ timeout: TRIP_MS });
   await page.getByLabel('Recipient’s name').fill('Sample Recipient');
   await page.getByLabel('Recipient’s mobile').fill('900 000 0009');
   await page.getByLabel('Recipient’s mobile').blur();

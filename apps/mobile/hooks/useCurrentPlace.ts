@@ -38,13 +38,17 @@ async function locate({ client, queryKey }: QueryFunctionContext): Promise<Sight
   return last && trusted(last) ? last : { problem: 'unavailable' };
 }
 
-/** Where the phone is, with words for it, or why that is not known. */
-export function useCurrentPlace(): CurrentPlace {
+/**
+ * Where the phone is, with words for it, or why that is not known. A screen that stays mounted
+ * behind others says whether it is `onShow`, and so looks again each time it comes back.
+ */
+export function useCurrentPlace(onShow = true): CurrentPlace {
   const { data, isFetching, refetch } = useQuery({
     queryKey: ['position'],
     queryFn: locate,
     staleTime: LOOK_AGAIN_MS,
     refetchOnReconnect: false,
+    subscribed: onShow,
   });
   const seen = isFetching && !trusted(data) ? undefined : data;
   const labelled = useLabelled(seen && 'position' in seen ? seen.position : undefined);

@@ -1,14 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconDisc, Text, Touchable } from '@/components/ui';
-import type { CurrentPlace } from '@/hooks/useCurrentPlace';
+import { useCurrentPlace } from '@/hooks/useCurrentPlace';
 import { HOME_WORDS } from '@/strings/home';
 import { PLACE_WORDS } from '@/strings/places';
 import { space } from '@/theme';
 
 /** Where the phone is, or why that is not known. A tap looks again. */
-export function LocationRow({ here }: { here: CurrentPlace }): ReactElement {
-  const { status, place, refresh } = here;
+export function LocationRow(): ReactElement {
+  const { status, place, refresh } = useCurrentPlace(useIsFocused());
   const known = status === 'ready' || status === 'locating';
   return (
     <Touchable accessibilityHint={HOME_WORDS.lookAgain} onPress={refresh} style={styles.row}>

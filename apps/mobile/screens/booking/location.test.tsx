@@ -89,6 +89,16 @@ test('a wandering fix does not price the trip again, but a real move does', asyn
   expect(quotesAsked().at(-1).pickup).toMatchObject({ lat: 14.63 });
 });
 
+test('Home looks again when it is returned to after a trip', async () => {
+  await openAsCustomer('/');
+  await screen.findByText(CUBAO.text);
+  await press('Parcel');
+  await pass(31);
+  moveTo(MEGAMALL);
+  await press('Back');
+  expect(await screen.findByText(`Street at ${MEGAMALL.lat}`)).toBeTruthy();
+});
+
 test('three map reports in 300 ms, one of them (0, 0), make one quote for the last', async () => {
   await openAsCustomer('/ride');
   await press(/^Drop-off/);

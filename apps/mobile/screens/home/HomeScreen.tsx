@@ -25,7 +25,7 @@ export function HomeScreen(): ReactElement {
   const [searching, setSearching] = useState(false);
   return (
     <Screen>
-      <LocationRow here={here} />
+      <LocationRow />
       <Greeting onSearch={() => setSearching(true)} />
       <ServiceTiles />
       {ORDER_TYPES.map((type) => (
