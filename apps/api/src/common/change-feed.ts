@@ -42,19 +42,20 @@ export class ChangeFeed<T extends mongo.Document> {
 
   /** Takes the time before loading, so that a change during the load is replayed, not missed. */
   private async startOver(): Promise<void> {
-    const startAtOperationTime = await this.model.db.getClient().withSession(async (session) => {
+    const from = await this.model.db.getClient().withSession(async (session) => {
       await this.model.exists({ _id: '' }).readConcern('majority').session(session);
-      return session.operationTime;
+      // eslint-disable-next-line @typescript-eslint/no-base-to-string -- it is never made into text
+      return { startAtOperationTime: session.operationTime };
     });
     await this.follower.load?.();
-    this.from = { startAtOperationTime };
+    this.from = from;
   }
 
   private async run(): Promise<void> {
     while (!this.stopped) {
       try {
         if (!this.from) await this.startOver();
-        await this.follow();
+        if (!this.stopped) await this.follow();
       } catch (error) {
         if (this.stopped) return;
         if (CANNOT_RESUME.includes((error as mongo.MongoError).code)) this.from = undefined;
