@@ -1,7 +1,7 @@
 import { isFulfilled } from '@frp/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../common/clock';
-import { logFault } from '../common/faults';
+import { isDatabaseOutage, logFault } from '../common/faults';
 import { Sweeper } from '../common/sweeper';
 import { PaymentsService } from '../payments/payments.service';
 import { amended, needsSettling, SETTLE_RETRY_S, timedOut } from './order-changes';
@@ -49,7 +49,7 @@ export class OrderLifecycle implements OnModuleInit {
           : undefined,
       );
     } catch (error) {
-      logFault(`settling order ${order._id}`, error);
+      if (!isDatabaseOutage(error)) logFault(`settling order ${order._id}`, error);
       return order;
     }
   }
