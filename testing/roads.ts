@@ -38,13 +38,13 @@ export class Sketch {
   }
 
   /** `size` × `size` corners, one way a block, each with `bends` nodes along it. */
-  grid(corner, size, { bends = 0, tagsOf = (_along, _line) => ({}) } = {}) {
+  grid(corner, size, { bends = 0, tagsOf = undefined } = {}) {
     const steps = Array.from({ length: bends + 2 }, (_, step) => step / (bends + 1));
     for (let line = 0; line < size; line++) {
       const highway = line % 16 === 0 ? 'primary' : line % 4 === 0 ? 'tertiary' : 'residential';
       for (let block = 0; block < size - 1; block++) {
-        const row = { highway, name: `Kalye ${line}`, ...tagsOf('row', line) };
-        const column = { highway, name: `Abenida ${line}`, ...tagsOf('column', line) };
+        const row = { highway, name: `Kalye ${line}`, ...tagsOf?.('row', line) };
+        const column = { highway, name: `Abenida ${line}`, ...tagsOf?.('column', line) };
         this.way(
           steps.map((step) => corner(block + step, line)),
           row,
