@@ -18,7 +18,7 @@ const CORNERS = Buffer.from(
 );
 
 const keep = (image: Sharp, name: string): Promise<unknown> =>
-  image.png({ colours: 96, dither: 0 }).toFile(path.join(FOLDER, `${name}.png`));
+  image.png({ palette: true, dither: 0 }).toFile(path.join(FOLDER, `${name}.png`));
 
 async function capture(page: Page, name?: string): Promise<Buffer> {
   await page.waitForTimeout(MAP_DRAWN_MS);

@@ -10,14 +10,17 @@ export const FIVE_KM = { distanceM: 5000, durationS: 600 };
 
 export const test = base.extend({
   /** The administrator, who has set the round rates. */
-  admin: async ({ server }, use) => {
-    const admin = await server.user('admin');
-    await setRates(admin);
-    await use(admin);
-  },
+  admin: [
+    async ({ server }, use) => {
+      const admin = await server.user('admin');
+      await setRates(admin);
+      await use(admin);
+    },
+    { auto: true },
+  ],
 
   /** A customer with Work and Home saved. */
-  customer: async ({ server, admin: _setsRates }, use) => {
+  customer: async ({ server }, use) => {
     const customer = await server.user('customer', { name: 'Liza' });
     for (const address of [WORK, HOME]) await save(customer, address);
     await use(customer);
