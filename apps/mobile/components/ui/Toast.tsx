@@ -23,11 +23,11 @@ export function toast(message: string, kind: ToastKind = 'success'): void {
 
 function ToastCard({ message: shown }: MessageComponentProps): ReactElement {
   // The library passes on all that was shown, though its type lists less.
-  const { message, type, onPress } = shown as MessageOptions;
+  const { message, type, ...handlers } = shown as MessageOptions;
   const marginTop = useSafeAreaInsets().top + space.sm;
   const open = (): void => {
     hideMessage();
-    onPress?.();
+    handlers.onPress?.();
   };
   return (
     <Pressable
