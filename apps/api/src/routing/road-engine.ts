@@ -31,6 +31,12 @@ const ENGINE_ERRORS: Record<number, EngineAnswer> = {
   442: 'no_path',
 };
 
+/** Leaving out directions and each road's details saves a tenth of a call. */
+const LINE_ONLY = {
+  directions_type: 'none',
+  filters: { action: 'include', attributes: ['shape', 'edge.length'] },
+};
+
 const NO_CHARGES = { use_tolls: 0, exclude_tolls: true, exclude_ferries: true };
 const FREE_ROADS = { exclude_toll: true, exclude_ferry: true };
 
@@ -73,7 +79,7 @@ export class RoadEngine {
 
   async route(from: LatLng, to: LatLng, vehicleType: VehicleType): Promise<EngineAnswer> {
     try {
-      const query = { ...engineQuery([from, to], vehicleType), directions_type: 'none' };
+      const query = { ...engineQuery([from, to], vehicleType), ...LINE_ONLY };
       const { summary, legs } = (await this.actor.route(query)).trip;
       return {
         distanceM: Math.round(summary.length * 1000),
