@@ -92,7 +92,10 @@ test.each([
   ['too many points', polygon(star(Array(OUTLINE_MAX_POINTS + 1).fill(1))), /more than 50,000/],
   [
     'a comb that would take minutes to check',
-    polygon(Array.from({ length: 20_000 }, (_, n) => [123 + (n % 2), 13 + n / 1e5])),
+    polygon([
+      ...Array.from({ length: 20_001 }, (_, n) => [123 + (n % 2), 13 + n / 1e5]),
+      [122, 13.1],
+    ]),
     /too intricate/,
   ],
 ])('%s is refused with its cause', (_, input, cause) => {
