@@ -44,6 +44,7 @@ export function shapesIn(input: unknown): Reading<Shapes> {
     else if (type === 'MultiLineString') listed(coordinates).forEach(addLine);
     else if (type === 'Point' || type === 'MultiPoint') points++;
     else if (type === 'Topology') return refuse(WORDS.topoJson);
+    else if (typeof type === 'string') return refuse(WORDS.unknownType(type.slice(0, 40)));
     else return refuse('spatialReference' in node ? WORDS.esriJson : WORDS.notGeoJson);
   }
 

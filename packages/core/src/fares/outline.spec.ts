@@ -87,6 +87,7 @@ test.each([
   ['a ring with no list around it', { type: 'Polygon', coordinates: RING }, /not nested/],
   ['a MultiPolygon called a Polygon', polygon([RING]), /not nested/],
   ['lat and lng objects', polygon([{ lat: 13, lng: 123 }]), /pair of numbers/],
+  ['a misspelled type', { type: 'polygon', coordinates: [RING] }, /"polygon" is not/],
   ['TopoJSON', { type: 'Topology', arcs: [] }, /TopoJSON/],
   ['Esri JSON', { spatialReference: { wkid: 4326 }, features: [] }, /Esri/],
   ['too many points', polygon(star(Array(OUTLINE_MAX_POINTS + 1).fill(1))), /more than 50,000/],

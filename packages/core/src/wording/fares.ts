@@ -12,6 +12,8 @@ const spot = ([lng = 0, lat = 0]: readonly number[]): string =>
 
 export const OUTLINE_WORDS = {
   notGeoJson: 'This is not GeoJSON. It needs a Polygon or MultiPolygon, or Features that hold one.',
+  unknownType: (type: string) =>
+    `"${type}" is not a GeoJSON type. Types are spelled exactly, like "Polygon" or "Feature".`,
   topoJson: 'This is TopoJSON. Export the outline as GeoJSON instead.',
   esriJson: 'This is Esri JSON. Export the outline as GeoJSON instead.',
   noShapes: 'There is no shape in this. Draw the area as a polygon and save it again.',
