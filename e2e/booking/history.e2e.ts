@@ -2,7 +2,7 @@ import { ROUND_RATES, setRates } from '../../testing/fares';
 import { openRestaurant, orderFood } from '../../testing/food';
 import { inspect } from '../support/looks';
 import { bookButton, button, CUBAO, expect, fillParcel, FIVE_KM, test, tile } from './steps';
-import { tracked, writeNote } from './steps';
+import { formEmptied, tracked, writeNote } from './steps';
 
 const cancel = async (customer, { id }) =>
   expect((await customer.post(`/orders/${id}/cancel`)).ok).toBe(true);
@@ -67,6 +67,7 @@ test('Book again fills in a ride at today’s price, and the receipt keeps the o
   await cancel(customer, first);
   await setRates(admin, { ...ROUND_RATES, perKmCentavos: 1200 });
 
+  await formEmptied(page, 'ride');
   await page.goto(`/receipt/${first.id}`);
   await expect(page.getByText('5 km × ₱10 per km')).toBeVisible();
   await expect(page.getByText('Cash · Not charged')).toBeVisible();
@@ -94,6 +95,7 @@ test('Book again fills in a parcel with its size, recipient and contents', async
   const first = await tracked(page, customer);
   await cancel(customer, first);
 
+  await formEmptied(page, 'parcel');
   await page.goto('/history');
   await button(page, /^Parcel/).click();
   await expect(page.getByText('Ate Baby · +63 917 123 4567')).toBeVisible();

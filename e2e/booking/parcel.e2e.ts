@@ -1,6 +1,6 @@
 import { inspect } from '../support/looks';
 import { bookButton, button, CUBAO, expect, fillParcel, FIVE_KM, ordersOf, save } from './steps';
-import { stored, test, tile, tracked, watchQuotes, WORK, writeNote } from './steps';
+import { formEmptied, stored, test, tile, tracked, watchQuotes, WORK, writeNote } from './steps';
 
 async function expectFormKept(page) {
   await expect(page.getByLabel('Recipient’s name')).toHaveValue('Ate Baby');
@@ -107,6 +107,7 @@ test('the form survives a restart, and its recipient is offered next time', asyn
     note: 'Leave with the guard',
   });
 
+  await formEmptied(page, 'parcel');
   await page.goto('/parcel');
   await button(page, /^Home/).click();
   await expect(page.getByLabel('Recipient’s name')).toHaveValue('');

@@ -2,7 +2,7 @@ import { ROUND_RATES, setRates } from '../../testing/fares';
 import { setGateway } from '../../testing/trips';
 import { inspect } from '../support/looks';
 import { bookButton, button, choose, CUBAO, expect, FIVE_KM, gate, HOME, ordersOf } from './steps';
-import { test, tile, tracked, watchQuotes, WORK, writeNote } from './steps';
+import { formEmptied, test, tile, tracked, watchQuotes, WORK, writeNote } from './steps';
 
 test('acceptance check 4: 5 km and 10 minutes show ₱110', async ({ server, admin, open }) => {
   server.fixRoute(FIVE_KM);
@@ -50,6 +50,7 @@ test('three taps book a ride, with the vehicle and payment of last time', async 
   await tile(page, 'Online').click();
   await bookButton(page).click();
   await customer.post(`/orders/${(await tracked(page, customer)).id}/cancel`);
+  await formEmptied(page, 'ride');
   await page.goto('/');
 
   await button(page, /^Ride$/).click();

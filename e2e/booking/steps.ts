@@ -40,6 +40,13 @@ export const test = base.extend({
 export const stored = (page, words) =>
   page.waitForFunction((text) => localStorage.getItem('persist:app')?.includes(text), words);
 
+/** The same wait, for the emptying of a form that has just been booked. */
+export const formEmptied = (page, type) =>
+  page.waitForFunction(
+    (form) => !JSON.parse(JSON.parse(localStorage.getItem('persist:app')).booking)[form].dropoff,
+    type,
+  );
+
 export async function save(customer, address) {
   expect((await customer.post('/me/addresses', address)).ok).toBe(true);
 }
