@@ -4,22 +4,24 @@ import { LiveConnection } from '@/components/live/LiveConnection';
 import { toast } from '@/components/ui';
 import { useUserSync } from '@/hooks/session';
 import { onSessionRefused } from '@/services/session';
-import { useAppDispatch } from '@/store';
+import { useAppStore } from '@/store';
 import { signedOut } from '@/store/session';
 
 /** Mounted for as long as one user is signed in. */
 export function SessionKeeper(): ReactElement {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const queryClient = useQueryClient();
   useUserSync();
   useEffect(() => () => queryClient.clear(), [queryClient]);
   useEffect(
     () =>
       onSessionRefused(({ message }) => {
-        dispatch(signedOut());
+        // Requests in flight are refused after a sign-out too, which is no news to the user.
+        if (!store.getState().session.user) return;
+        store.dispatch(signedOut());
         toast(message, 'info');
       }),
-    [dispatch],
+    [store],
   );
   return <LiveConnection />;
 }
