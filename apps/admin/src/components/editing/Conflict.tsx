@@ -39,7 +39,7 @@ export function Conflict<T>({ edit, historyPath, onKeep, onDiscard }: ConflictPr
             {EDITING.conflictLead}
           </p>
           <Differences list={edit.conflict} remark={mine} />
-          <div className="my-1 flex flex-wrap gap-2">
+          <div className="my-1 flex flex-wrap gap-2 max-sm:*:grow">
             <Button look="primary" onClick={onKeep}>
               {EDITING.keepMine}
             </Button>

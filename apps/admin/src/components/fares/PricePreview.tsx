@@ -40,7 +40,7 @@ function SampleRow({
         {moved ? FARES.signed(moved) : FARES.none}{' '}
         {moved !== 0 && before && before.centavos > 0 && (
           <span className="text-xs text-muted max-sm:block sm:ml-1">
-            {FARES.percent(moved / before.centavos)}
+            {FARES.percent((100 * moved) / before.centavos)}
           </span>
         )}
       </td>

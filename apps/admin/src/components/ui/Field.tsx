@@ -39,7 +39,7 @@ function Frame(props: Labelling & { children: (wiring: Wiring) => ReactNode }): 
         {children({
           id,
           className: twMerge(
-            'min-h-11 w-full min-w-0 rounded-lg bg-transparent px-3 py-2 text-base text-strong outline-none placeholder:text-muted',
+            'min-h-11 w-full min-w-0 rounded-lg bg-transparent px-3 py-2 text-base text-ellipsis text-strong outline-none placeholder:text-muted',
             before ? 'pl-2' : '',
           ),
           'aria-label': fullLabel,

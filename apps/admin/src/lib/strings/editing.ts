@@ -13,7 +13,7 @@ export const EDITING = {
   stay: 'Stay signed in',
 
   conflictTitle: 'Someone else saved this while you were editing',
-  conflictLead: 'Nothing of yours is saved yet, and what you typed is still here. They changed:',
+  conflictLead: 'Your edit is still here, unsaved. They changed:',
   lastSavedBy: (name: string, email: string, when: string) =>
     `Last saved by ${name} (${email}) on ${when}.`,
   youTyped: (value: string) => `(yours: ${value})`,

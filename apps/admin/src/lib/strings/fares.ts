@@ -50,7 +50,7 @@ export const FARES = {
   difference: 'Change',
   none: '–',
   signed: (centavos: number) => `${centavos > 0 ? '+' : ''}${formatMoney(centavos)}`,
-  percent: (share: number) => `${share > 0 ? '+' : '−'}${formatFigure(Math.abs(share) * 100, 1)}%`,
+  percent: (percent: number) => `${percent > 0 ? '+' : '−'}${formatFigure(Math.abs(percent), 1)}%`,
   ride: (metres: number) => `Ride, ${km(metres)}`,
   vehicleRide: (vehicle: string, metres: number) => `${vehicle}, ${km(metres)}`,
   parcel: (size: ParcelSize, metres: number) =>

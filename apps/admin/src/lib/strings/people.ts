@@ -47,7 +47,7 @@ export const RESTAURANT_WORDS = {
   lead: 'Customers see a restaurant and its menu only once it is approved.',
   restaurant: 'Restaurant',
   owner: 'Owner',
-  searchHint: 'Restaurant name',
+  searchHint: 'Restaurant, address or owner',
   none: 'No restaurants yet',
   noneHint: 'A restaurant appears here once its partner has set up the store in the app.',
   suspendLead:
