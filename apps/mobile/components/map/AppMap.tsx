@@ -74,6 +74,6 @@ export function AppMap({
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1, overflow: 'hidden', backgroundColor: mapColours.served },
+  map: { flexGrow: 1, overflow: 'hidden', backgroundColor: mapColours.land },
   recentre: { position: 'absolute', right: space.lg },
 });

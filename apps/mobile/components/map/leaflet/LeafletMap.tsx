@@ -22,7 +22,7 @@ const CANVAS: CSSProperties = {
   position: 'absolute',
   inset: 0,
   zIndex: 0,
-  background: mapColours.served,
+  background: mapColours.land,
 };
 
 /** Our own base map, for the web and for Android's web view. */

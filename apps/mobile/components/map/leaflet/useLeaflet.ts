@@ -1,7 +1,8 @@
 import { map as createMap, type Map } from 'leaflet';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { SurfaceProps } from '../types';
-import { visibleCentre } from './view';
+import { baseLayer } from './baseLayer';
+import { repad, visibleCentre } from './view';
 
 const MOVING_KEYS = /^(Arrow|[-+=_]$)/;
 
@@ -17,7 +18,22 @@ export function useLeaflet(props: SurfaceProps & { tilesUrl: string }): Leaflet 
   const container = useRef<HTMLDivElement>(null);
   const [state, setState] = useState<Omit<Leaflet, 'container'>>({});
   const latest = useRef(props);
-  useEffect(() => void (latest.current = props));
+  const adjusting = useRef(false);
+
+  /** A change of layout moves the map too, but is nobody's choice of a spot. */
+  const adjust = (change: () => void): void => {
+    adjusting.current = true;
+    change();
+    adjusting.current = false;
+  };
+
+  useEffect(() => {
+    const { map } = state;
+    const before = latest.current.padding;
+    latest.current = props;
+    const changed = before.top !== props.padding.top || before.bottom !== props.padding.bottom;
+    if (map && changed && !props.following) adjust(() => repad(map, before, props.padding));
+  });
 
   useEffect(() => {
     const element = container.current;
@@ -29,6 +45,7 @@ export function useLeaflet(props: SurfaceProps & { tilesUrl: string }): Leaflet 
       minZoom: 5,
       maxZoom: 18,
     });
+    baseLayer(props.tilesUrl).addTo(map);
 
     const byUser = (): void => latest.current.onUserMove();
     map.on('dragstart dblclick', byUser);
@@ -37,12 +54,14 @@ export function useLeaflet(props: SurfaceProps & { tilesUrl: string }): Leaflet 
     element.addEventListener('touchstart', ({ touches }) => touches.length > 1 && byUser(), {
       passive: true,
     });
-    map.on('moveend', () => latest.current.onRest(visibleCentre(map, latest.current.padding)));
+    map.on('moveend', () => {
+      if (!adjusting.current) latest.current.onRest(visibleCentre(map, latest.current.padding));
+    });
 
     const observer = new ResizeObserver(() => {
       const { clientWidth: width, clientHeight: height } = element;
       if (width === 0 || height === 0) return;
-      map.invalidateSize();
+      adjust(() => map.invalidateSize());
       setState({ map, size: { width, height } });
     });
     observer.observe(element);

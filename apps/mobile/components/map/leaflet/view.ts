@@ -16,6 +16,11 @@ export function visibleCentre(map: Map, padding: MapPadding): LatLng {
   return { lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) };
 }
 
+/** Keeps the same spot in the visible middle when the padding changes. */
+export function repad(map: Map, before: MapPadding, after: MapPadding): void {
+  map.panBy(shift(before).subtract(shift(after)), { animate: false });
+}
+
 export function zoomBy(map: Map, levels: number, padding: MapPadding): void {
   map.setZoomAround(visibleMiddle(map, padding), map.getZoom() + levels);
 }
