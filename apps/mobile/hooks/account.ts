@@ -1,12 +1,12 @@
 import type { ProfilePayload, User } from '@frp/core';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { toast } from '@/components/ui';
 import { api } from '@/services/api';
 import { openSession, type SignInRoute } from '@/services/auth';
 import { closeSession } from '@/services/session';
 import { useAppDispatch } from '@/store';
 import { signedIn, signedOut } from '@/store/session';
 import { ACCOUNT } from '@/strings/account';
+import { setFarewell } from './farewell';
 import { ME_KEY } from './session';
 
 /** Sends a payload to a route that answers with a session, and enters the app as its user. */
@@ -17,6 +17,7 @@ export function useSignIn(route: SignInRoute): (payload: object) => Promise<void
     const user = await openSession(route, payload);
     // An answer meant for the last user may have arrived since they signed out.
     queryClient.clear();
+    setFarewell(undefined);
     dispatch(signedIn(user));
   };
 }
@@ -46,7 +47,7 @@ export function useRequestDeletion(): UseMutationResult<User, Error, void> {
     mutationFn: () => api.post<User>('/me/deletion'),
     onSuccess: async () => {
       await signOut();
-      toast(ACCOUNT.deletionRequested);
+      setFarewell(ACCOUNT.deletionRequested);
     },
   });
 }

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { LiveConnection } from '@/components/live/LiveConnection';
-import { toast } from '@/components/ui';
+import { setFarewell } from '@/hooks/farewell';
 import { useUserSync } from '@/hooks/session';
 import { onSessionRefused } from '@/services/session';
 import { useAppStore } from '@/store';
@@ -19,7 +19,7 @@ export function SessionKeeper(): ReactElement {
         // Requests in flight are refused after a sign-out too, which is no news to the user.
         if (!store.getState().session.user) return;
         store.dispatch(signedOut());
-        toast(message, 'info');
+        setFarewell(message);
       }),
     [store],
   );

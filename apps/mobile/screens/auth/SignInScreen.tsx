@@ -4,13 +4,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LOGIN_INPUT } from '@/components/account/inputs';
 import { Wordmark } from '@/components/account/Wordmark';
-import { Button, FormField, Screen, SubmitButton } from '@/components/ui';
+import { Button, FormField, Notice, Screen, SubmitButton } from '@/components/ui';
 import { useSignIn } from '@/hooks/account';
+import { useFarewell } from '@/hooks/farewell';
 import { payloadResolver, useSubmitForm } from '@/hooks/form';
 import { AUTH } from '@/strings/auth';
 import { space } from '@/theme';
 
 export function SignInScreen(): ReactElement {
+  const farewell = useFarewell();
   const form = useSubmitForm(
     payloadResolver(SignInPayload),
     { login: '', password: '' },
@@ -19,6 +21,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen>
       <Wordmark />
+      <Notice tone="info" message={farewell} />
       <FormField
         {...LOGIN_INPUT}
         control={form.control}
