@@ -12,7 +12,7 @@ import { idFromName } from '@/lib/cities/city-id';
 import { formatDateTime } from '@/lib/format';
 import { ROUTES } from '@/lib/routes';
 import { CITIES } from '@/lib/strings/cities';
-import { COMMON, TITLES, VEHICLES } from '@/lib/strings/common';
+import { TITLES, VEHICLES } from '@/lib/strings/common';
 import { FARES } from '@/lib/strings/fares';
 import { Badge } from '../ui/Badge';
 import { buttonClass } from '../ui/Button';
