@@ -53,3 +53,6 @@ export interface IssuedResetCode {
   code: string;
   expiresAt: string;
 }
+
+export const isBlocked = ({ status }: Pick<User, 'status'>): boolean =>
+  status === 'suspended' || status === 'deletion_requested';

@@ -1,4 +1,5 @@
-import { Expose, plainToInstance, Transform } from 'class-transformer';
+import 'reflect-metadata';
+import { Expose, plainToInstance, Transform, Type } from 'class-transformer';
 import { ValidateBy, validateSync } from 'class-validator';
 import type { FieldErrors } from '../basics/failures';
 import { INPUT_WORDS } from '../wording/input';
@@ -15,6 +16,8 @@ type Fields = Record<string, unknown>;
 function declare(read: (input: unknown, siblings: Fields) => unknown): PropertyDecorator {
   const decorators = [
     Expose(),
+    // Or a key named "constructor" in the input would be taken for its class.
+    Type(() => Object),
     Transform(({ obj, key }: { obj: Fields; key: string }) => read(obj[key], obj)),
     ValidateBy({ name: 'readable', validator: { validate: (v) => !(v instanceof Refusal) } }),
   ];

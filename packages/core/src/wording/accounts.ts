@@ -14,5 +14,5 @@ export const ACCOUNT_WORDS = {
   deletedName: 'Deleted account',
   administratorName: 'Administrator',
   notAnAdministrator: 'That e-mail belongs to an account that is not an administrator.',
-  beingDeleted: 'This account is being deleted.',
+  closed: 'This account is closed to changes: it is suspended or being deleted.',
 } as const;

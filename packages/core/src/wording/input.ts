@@ -16,6 +16,7 @@ export const INPUT_WORDS = {
   notList: (min: number, max: number) => `This must be a list of ${min} to ${max} entries.`,
   notPosition: 'This is not a real position. Choose the place again.',
   badLabel: `A place needs a text of 1 to ${LIMITS.placeTextChars} characters.`,
+  notJson: 'The request body is not a JSON object.',
   tooDeep: `The request is nested more than ${LIMITS.nesting} levels deep.`,
 
   amountMissing: 'Type an amount.',
