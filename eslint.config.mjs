@@ -4,7 +4,13 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 import { importDirections } from './scripts/import-directions.mjs';
 
-const tests = ['**/*.{spec,test,e2e}.{ts,tsx}', '**/test/**', 'testing/**', 'e2e/**', 'playwright.config.ts'];
+const tests = [
+  '**/*.{spec,test,e2e}.{ts,tsx}',
+  '**/test/**',
+  'testing/**',
+  'e2e/**',
+  'playwright.config.ts',
+];
 
 export default tseslint.config(
   {

@@ -3,13 +3,11 @@ import { CUBAO, northOf, quoteTrip } from '../../testing/trips';
 import { button, expect, review, row, test } from './support';
 
 const upload = (page, text) =>
-  page
-    .getByLabel('Choose a GeoJSON file')
-    .setInputFiles({
-      name: 'area.geojson',
-      mimeType: 'application/geo+json',
-      buffer: Buffer.from(text),
-    });
+  page.getByLabel('Choose a GeoJSON file').setInputFiles({
+    name: 'area.geojson',
+    mimeType: 'application/geo+json',
+    buffer: Buffer.from(text),
+  });
 
 const saved = async (admin, id) =>
   (await admin.get('/cities')).body.items.find((city) => city.id === id);

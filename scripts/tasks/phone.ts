@@ -17,6 +17,11 @@ task(async (args) => {
   });
   const stopped = new AbortController();
   server.once('exit', () => stopped.abort());
-  const env = { EXPO_PUBLIC_API_URL: `http://${address}:${process.env.PORT ?? 3000}`, PORT: undefined };
-  await run('expo', ['start', '--go'], { cwd: 'apps/mobile', env, signal: stopped.signal }).finally(() => server.kill());
+  const env = {
+    EXPO_PUBLIC_API_URL: `http://${address}:${process.env.PORT ?? 3000}`,
+    PORT: undefined,
+  };
+  await run('expo', ['start', '--go'], { cwd: 'apps/mobile', env, signal: stopped.signal }).finally(
+    () => server.kill(),
+  );
 });

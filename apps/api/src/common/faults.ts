@@ -13,7 +13,8 @@ const FAILOVER_CODES = new Set<unknown>([
 ]);
 
 export function isDatabaseOutage(error: unknown): boolean {
-  if (error instanceof mongo.MongoBulkWriteError && error.errorResponse instanceof Error) return isDatabaseOutage(error.errorResponse);
+  if (error instanceof mongo.MongoBulkWriteError && error.errorResponse instanceof Error)
+    return isDatabaseOutage(error.errorResponse);
   if (error instanceof mongo.MongoError && FAILOVER_CODES.has(error.code)) return true;
   return error instanceof Error && OUT_OF_REACH.test(error.name);
 }

@@ -10,5 +10,18 @@ import { RestaurantsModule } from '../restaurants/restaurants.module';
 import { DeletionController } from './deletion.controller';
 import { DeletionService } from './deletion.service';
 
-@Module({ imports: [AccountsModule,AuthModule,ChatModule,DriversModule,MenusModule,OrdersModule,QuotesModule,RestaurantsModule,], controllers: [DeletionController], providers: [DeletionService] })
+@Module({
+  imports: [
+    AccountsModule,
+    AuthModule,
+    ChatModule,
+    DriversModule,
+    MenusModule,
+    OrdersModule,
+    QuotesModule,
+    RestaurantsModule,
+  ],
+  controllers: [DeletionController],
+  providers: [DeletionService],
+})
 export class DeletionModule {}
