@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
   map: {
     ...StyleSheet.absoluteFillObject,
     bottom: -radius.sheet,
-    backgroundColor: mapColours.served,
+    backgroundColor: mapColours.land,
   },
 });
