@@ -1,14 +1,20 @@
+import type { LatLng } from '@frp/core';
 import { writePbf } from '../apps/api/src/map-import/pbf/pbf-writer';
+
+type Entity = Parameters<typeof writePbf>[1] extends Iterable<infer E> ? E : never;
+type Tags = Record<string, string>;
+type Corner = (east: number, north: number) => LatLng;
+type GridOptions = { bends?: number; tagsOf?: (along: string, line: number) => object };
 
 /** Invented map data. Lines that pass through the same position are joined there. */
 export class Sketch {
   nodes = new Map();
-  ways = [];
-  relations = [];
+  ways: Entity[] = [];
+  relations: Entity[] = [];
 
   constructor(public firstId = 1) {}
 
-  node({ lat, lng }, tags?) {
+  node({ lat, lng }: LatLng, tags?: Tags) {
     const key = `${lat.toFixed(7)},${lng.toFixed(7)}`;
     if (!this.nodes.has(key)) {
       this.nodes.set(key, {
@@ -22,13 +28,13 @@ export class Sketch {
     return this.nodes.get(key).id;
   }
 
-  way(points, tags?) {
+  way(points: LatLng[], tags?: Tags) {
     const id = this.firstId + this.ways.length;
     this.ways.push({ type: 'way', id, refs: points.map((point) => this.node(point)), tags });
     return id;
   }
 
-  multipolygon(members, tags) {
+  multipolygon(members: [string, LatLng[]][], tags: Tags) {
     this.relations.push({
       type: 'relation',
       id: this.firstId + this.relations.length,
@@ -38,7 +44,7 @@ export class Sketch {
   }
 
   /** `size` × `size` corners, one way a block, each with `bends` nodes along it. */
-  grid(corner, size, { bends = 0, tagsOf = undefined } = {}) {
+  grid(corner: Corner, size: number, { bends = 0, tagsOf }: GridOptions = {}) {
     const steps = Array.from({ length: bends + 2 }, (_, step) => step / (bends + 1));
     for (let line = 0; line < size; line++) {
       const highway = line % 16 === 0 ? 'primary' : line % 4 === 0 ? 'tertiary' : 'residential';
@@ -58,23 +64,25 @@ export class Sketch {
     return this;
   }
 
-  save(file) {
+  save(file: string) {
     writePbf(file, [...this.nodes.values(), ...this.ways, ...this.relations]);
     return file;
   }
 }
 
-export const cornersFrom = (origin, degrees) => (east, north) => ({
-  lat: origin.lat + north * degrees,
-  lng: origin.lng + east * degrees,
-});
+export const cornersFrom =
+  (origin: LatLng, degrees: number): Corner =>
+  (east, north) => ({
+    lat: origin.lat + north * degrees,
+    lng: origin.lng + east * degrees,
+  });
 
 /** A corner of the test town, which stands where Makati does. Its blocks are about 440 m. */
 export const corner = cornersFrom({ lat: 14.55, lng: 121.01 }, 0.004);
 /** A corner of its island, in Manila Bay. */
 export const islandCorner = cornersFrom({ lat: 14.555, lng: 120.905 }, 0.002);
 
-const square = (at, from, to) => [
+const square = (at: Corner, from: number, to: number) => [
   at(from, from),
   at(to, from),
   at(to, to),
