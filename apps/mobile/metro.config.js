@@ -3,8 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 const serverAddress = process.env.EXPO_PUBLIC_API_URL ?? '';
 
-// Metro writes the address into the code but leaves it out of the cache's key.
-config.cacheVersion = serverAddress;
+// Metro writes the address, and a DOM component's absolute path, into the code but leaves both
+// out of the cache's key.
+config.cacheVersion = `${serverAddress} ${__dirname}`;
 
 /** class-validator's stock rules, 110 KB gzipped. Core declares its own and calls none of them. */
 const UNUSED_RULES = /^(validator|libphonenumber-js)(\/|$)/;
